@@ -1,0 +1,10 @@
+const numberFormat = new Intl.NumberFormat("en-US");
+
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
+/** Returns "1 day" or "1,200 days". Hermes has no Intl.PluralRules. */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}

@@ -1,0 +1,66 @@
+import { Directory, File, Paths, type FileHandle } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
+
+import { deleteIfExists, runAsPromise } from "@/services/file-system";
+import type { TransferFiles } from "@/types/services/transfer-files";
+
+function getTransferDirectory(): Directory {
+  return new Directory(Paths.cache, "transfer");
+}
+
+function runWithHandle<Result>(
+  file: File,
+  operation: (handle: FileHandle) => Result,
+): Promise<Result> {
+  return runAsPromise(() => {
+    const handle = file.open();
+    try {
+      return operation(handle);
+    } finally {
+      handle.close();
+    }
+  });
+}
+
+export const transferFiles: TransferFiles = {
+  createExportFile: async (fileName) => {
+    const file = new File(getTransferDirectory(), fileName);
+    await runAsPromise(() => file.create({ intermediates: true, overwrite: true }));
+    return {
+      // Not file.write with `append`, which raises an Objective-C exception on a full iOS disk.
+      appendText: (text) =>
+        runWithHandle(file, (handle) => {
+          handle.offset = handle.size;
+          handle.writeBytes(new TextEncoder().encode(text));
+        }),
+      share: () => shareAsync(file.uri, { mimeType: "application/json", UTI: "public.json" }),
+    };
+  },
+
+  pickImportFile: async () => {
+    // No MIME filter, because some Android providers label a JSON file as a generic binary.
+    const { result: pickedFile } = await File.pickFileAsync({ mimeTypes: "*/*" });
+    if (!pickedFile) {
+      return null;
+    }
+    getTransferDirectory().create({ idempotent: true });
+    const file = new File(getTransferDirectory(), "import.json");
+    if (Platform.OS === "ios") {
+      // The iOS picker returns its own temporary copy, which nothing else would delete.
+      await pickedFile.move(file, { overwrite: true });
+    } else {
+      await pickedFile.copy(file, { overwrite: true });
+    }
+    return {
+      byteCount: file.size,
+      readBytes: (offset, length) =>
+        runWithHandle(file, (handle) => {
+          handle.offset = offset;
+          return handle.readBytes(length);
+        }),
+    };
+  },
+
+  deleteTemporaryFiles: () => deleteIfExists(getTransferDirectory()),
+};

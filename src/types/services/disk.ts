@@ -1,0 +1,3 @@
+export interface Disk {
+  getAvailableBytes: () => number;
+}

@@ -1,0 +1,18 @@
+export interface ExportFile {
+  appendText: (text: string) => Promise<void>;
+  /** Opens the share sheet. It resolves the same way on success and on cancellation. */
+  share: () => Promise<void>;
+}
+
+export interface ImportFile {
+  byteCount: number;
+  readBytes: (offset: number, length: number) => Promise<Uint8Array>;
+}
+
+/** The temporary files that carry data out of the app and into it. */
+export interface TransferFiles {
+  createExportFile: (fileName: string) => Promise<ExportFile>;
+  /** Resolves to null when the user cancels. */
+  pickImportFile: () => Promise<ImportFile | null>;
+  deleteTemporaryFiles: () => Promise<void>;
+}
