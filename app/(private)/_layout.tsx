@@ -1,0 +1,17 @@
+import { Stack } from "expo-router";
+import type { ReactNode } from "react";
+
+import { StartupGate } from "@/components/app/startup-gate";
+
+export { ErrorScreen as ErrorBoundary } from "@/components/app/error-screen";
+
+// Puts the tabs beneath a screen that a link opened, so that its back button has a destination.
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function PrivateLayout(): ReactNode {
+  return (
+    <StartupGate>
+      <Stack screenOptions={{ headerShown: false }} />
+    </StartupGate>
+  );
+}

@@ -1,0 +1,5 @@
+/* A phone draws no focus outline on an input. The field's own border shows focus. */
+input:focus,
+textarea:focus {
+  outline: none;
+}

@@ -1,0 +1,18 @@
+import type { ReactNode } from "react";
+
+import { StatusScreen } from "@/components/app/status-screen";
+import { ErrorState } from "@/components/ui/error-state";
+
+interface ErrorScreenProps {
+  error: Error;
+  retry: () => unknown;
+}
+
+/** Its props match expo-router's ErrorBoundary export. */
+export function ErrorScreen({ error, retry }: ErrorScreenProps): ReactNode {
+  return (
+    <StatusScreen>
+      <ErrorState error={error} onRetry={retry} />
+    </StatusScreen>
+  );
+}

@@ -1,0 +1,44 @@
+import { useEffect, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { FadeIn } from "@/components/ui/fade-in";
+import { Icon } from "@/components/ui/icon";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useScreenInsets } from "@/hooks/use-screen-insets";
+import { hideToast, useToastStore } from "@/store/toast-store";
+
+const TOAST_DURATION_MS = 2500;
+
+/** Shows a confirmation between the header's buttons, where it covers no control. */
+export function ToastHost(): ReactNode {
+  const toast = useToastStore((state) => state.toast);
+  const insets = useScreenInsets();
+  useAnnouncement(toast?.message ?? null);
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(hideToast, TOAST_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  return (
+    toast && (
+      <View
+        className="absolute inset-x-[72px] items-center"
+        style={{ top: insets.top, pointerEvents: "none" }}
+      >
+        <FadeIn key={toast.message} style={{ maxWidth: "100%" }}>
+          <View className="min-h-touch min-w-[168px] flex-row items-center justify-center gap-2 rounded-card bg-strong px-4 py-2">
+            <Icon name="checkmark-circle" size={20} color="violetGlow" />
+            <AppText role="status" variant="smallLabel" color="inverse" className="shrink">
+              {toast.message}
+            </AppText>
+          </View>
+        </FadeIn>
+      </View>
+    )
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { ChipRadioGroup } from "@/components/ui/chip-radio-group";
+import { crisisText } from "@/i18n/en/crisis";
+import { listCrisisRegions } from "@/lib/crisis/crisis-regions";
+
+// The CLDR code for an unknown region.
+const UNLISTED_REGION_CODE = "ZZ";
+
+interface RegionPickerProps {
+  regionCode: string | undefined;
+  onChange: (regionCode: string) => void;
+}
+
+export function RegionPicker({
+  regionCode = UNLISTED_REGION_CODE,
+  onChange,
+}: RegionPickerProps): ReactNode {
+  const regionNames: Record<string, string> = {
+    ...Object.fromEntries(
+      listCrisisRegions().map((region) => [region.regionCode, region.regionName]),
+    ),
+    [UNLISTED_REGION_CODE]: crisisText.otherCountry,
+  };
+
+  return (
+    <View className="gap-2">
+      <AppText variant="label">{crisisText.chooseCountry}</AppText>
+      <ChipRadioGroup
+        label={crisisText.chooseCountry}
+        options={Object.keys(regionNames)}
+        optionLabels={regionNames}
+        value={regionCode}
+        onChange={onChange}
+      />
+    </View>
+  );
+}

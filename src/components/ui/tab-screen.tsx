@@ -1,0 +1,22 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import type { BackdropTone } from "@/components/ui/backdrop";
+import { EdgeFade } from "@/components/ui/edge-fade";
+import { ScreenFrame } from "@/components/ui/screen-frame";
+
+interface TabScreenProps {
+  /** A ScrollBody or a list. Its area ends above the tab bar. */
+  children: ReactNode;
+  tone?: BackdropTone;
+}
+
+export function TabScreen({ children, tone = "canvas" }: TabScreenProps): ReactNode {
+  return (
+    <ScreenFrame tone={tone}>
+      <View className="flex-1">{children}</View>
+      <EdgeFade tone={tone} />
+      <View className="h-tabBar" />
+    </ScreenFrame>
+  );
+}

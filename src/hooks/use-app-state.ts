@@ -1,0 +1,17 @@
+import { useEffect, useEffectEvent, useSyncExternalStore } from "react";
+import { AppState, type AppStateStatus } from "react-native";
+
+function subscribeToAppState(listener: (status: AppStateStatus) => void): () => void {
+  const subscription = AppState.addEventListener("change", listener);
+  return () => subscription.remove();
+}
+
+/** iOS reports "inactive" under Face ID and in the app switcher. That still counts as foreground. */
+export function useIsAppInForeground(): boolean {
+  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== "background");
+}
+
+export function useAppStateListener(listener: (status: AppStateStatus) => void): void {
+  const handleChange = useEffectEvent(listener);
+  useEffect(() => subscribeToAppState((status) => handleChange(status)), []);
+}

@@ -1,0 +1,51 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
+
+import { TestDateTimePicker } from "@test/support/create-test-services";
+import { flushUpdates } from "@test/support/timers";
+
+type Name = string | RegExp;
+type ControlRole = "button" | "checkbox" | "radio" | "switch" | "tab";
+type Element = ReturnType<typeof screen.getByRole>;
+
+/** Returns the last match, because a dialog renders after the screen that it covers. */
+export function getControl(role: ControlRole, name: Name): Element {
+  return screen.getAllByRole(role, { name }).reduce((_previous, element) => element);
+}
+
+export async function pressControl(role: ControlRole, name: Name): Promise<void> {
+  fireEvent.press(getControl(role, name));
+  await flushUpdates();
+}
+
+export async function pressButtons(...names: Name[]): Promise<void> {
+  for (const name of names) {
+    await pressControl("button", name);
+  }
+}
+
+/** Delivers two presses before React renders the result of the first. */
+export async function doubleTapButton(name: Name): Promise<void> {
+  const button = getControl("button", name);
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await flushUpdates();
+}
+
+export async function typeText(label: Name, text: string): Promise<void> {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await flushUpdates();
+}
+
+export async function pickDateTime(rowName: Name, timestamp: string): Promise<void> {
+  await pressButtons(rowName);
+  fireEvent(screen.UNSAFE_getByType(TestDateTimePicker), "change", new Date(timestamp));
+  await flushUpdates();
+}
+
+export async function openLink(url: string): Promise<void> {
+  act(() => router.navigate(url));
+  await flushUpdates();
+}

@@ -1,0 +1,23 @@
+export interface WriteFaults {
+  /** Makes one later write fail: the next one for a `writeIndex` of 0. */
+  failWrite: (writeIndex: number) => void;
+  /** Called by every stand-in before it writes. */
+  handleWrite: () => void;
+  hasFailed: () => boolean;
+}
+
+export function createWriteFaults(): WriteFaults {
+  let remainingWriteCount = Infinity;
+  return {
+    failWrite: (writeIndex) => {
+      remainingWriteCount = writeIndex;
+    },
+    handleWrite: () => {
+      remainingWriteCount -= 1;
+      if (remainingWriteCount === -1) {
+        throw new Error("database or disk is full");
+      }
+    },
+    hasFailed: () => remainingWriteCount < 0,
+  };
+}
