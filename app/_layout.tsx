@@ -2,6 +2,8 @@ import { DarkTheme, Stack, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 
+import { AppSwitcherCover } from "@/components/app/app-switcher-cover";
+import { LifecycleTasks } from "@/components/app/lifecycle-tasks";
 import { ToastHost } from "@/components/app/toast-host";
 import { colors } from "@/design-system/tokens";
 
@@ -23,6 +25,8 @@ export default function RootLayout(): ReactNode {
         <Stack.Screen name="sos" options={{ presentation: "fullScreenModal", animation: "fade" }} />
       </Stack>
       <ToastHost />
+      <AppSwitcherCover />
+      <LifecycleTasks />
     </ThemeProvider>
   );
 }

@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
 import { StartupGate } from "@/components/app/startup-gate";
+import { LockGate } from "@/components/lock/lock-gate";
 
 export { ErrorScreen as ErrorBoundary } from "@/components/app/error-screen";
 
@@ -11,7 +12,9 @@ export const unstable_settings = { anchor: "(tabs)" };
 export default function PrivateLayout(): ReactNode {
   return (
     <StartupGate>
-      <Stack screenOptions={{ headerShown: false }} />
+      <LockGate>
+        <Stack screenOptions={{ headerShown: false }} />
+      </LockGate>
     </StartupGate>
   );
 }

@@ -3,3 +3,8 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+/* A multiline input grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -1,10 +1,12 @@
-import type { Billing, Ownership, StoreResult } from "@/types/services/billing";
+import type { Billing, Ownership } from "@/types/services/billing";
 import type { KeyValueStorage } from "@/types/services/key-value-storage";
 import type { LaunchOption } from "@dev/launch-options";
 
 export const FAKE_PURCHASE_TOKEN = "fake-purchase-token";
+export const SLOW_PRICE_MS = 3000;
 export const SLOW_PURCHASE_MS = 40_000;
 
+const PRICE = "$14.99";
 const ACCOUNT_KEY = "fakeStore.isOwned";
 const OWNED: Ownership = { status: "owned", purchaseToken: FAKE_PURCHASE_TOKEN };
 
@@ -14,6 +16,10 @@ export function writeFakeAccount(
   { isOwned }: { isOwned: boolean },
 ): Promise<void> {
   return storage.setItem(ACCOUNT_KEY, String(isOwned));
+}
+
+function waitFor(durationMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
 function rejectAsUnreachable(): Promise<never> {
@@ -38,17 +44,15 @@ export function createFakeBilling(
     return { status: "not_owned" };
   }
 
-  async function grantPurchaseSlowly(): Promise<StoreResult> {
-    await new Promise((resolve) => setTimeout(resolve, SLOW_PURCHASE_MS));
-    return grantPurchase();
-  }
-
   const overridesByMode: Record<LaunchOption<"billing">, Partial<Billing>> = {
     success: {},
     cancel: { buy: () => Promise.resolve({ status: "cancelled" }) },
     fail: { buy: () => Promise.resolve({ status: "refused" }) },
     pending: { buy: () => Promise.resolve({ status: "pending" }) },
-    slow: { buy: grantPurchaseSlowly },
+    slow: {
+      getPrice: () => waitFor(SLOW_PRICE_MS).then(() => PRICE),
+      buy: () => waitFor(SLOW_PURCHASE_MS).then(grantPurchase),
+    },
     offline: {
       getPrice: rejectAsUnreachable,
       buy: rejectAsUnreachable,
@@ -64,7 +68,7 @@ export function createFakeBilling(
   };
 
   return {
-    getPrice: () => Promise.resolve("$14.99"),
+    getPrice: () => Promise.resolve(PRICE),
     buy: grantPurchase,
     restore: readOwnership,
     currentEntitlement: readOwnership,

@@ -5,7 +5,7 @@ const IMAGE_CAPTIONS = ["The coast, with Mom", "First solo hike", "The view from
 
 const MEMORIES = [
   { text: "“You can call me at any hour. I mean it.”", caption: "From my sister" },
-  { text: "I got through last spring, and I was sure I couldn't.", caption: null },
+  { text: "I got through last spring, though I was sure I couldn't.", caption: null },
   { text: "Six people crossed town in the rain for my birthday.", caption: "My friends" },
   {
     text: "The library window seat, a warm drink, nobody needing anything.",

@@ -44,7 +44,7 @@ export function createSampleMoodEntries(
   { clock, createId }: SampleServices,
   count: number,
 ): MoodEntry[] {
-  const generateRandom = createRandomGenerator(20_270_108);
+  const generateRandom = createRandomGenerator(90_210);
   const currentDate = getCurrentDate(clock);
 
   function pickItem<Item>(items: Item[]): Item {

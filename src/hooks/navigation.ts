@@ -27,3 +27,12 @@ export function closeScreen(): void {
     router.replace("/");
   }
 }
+
+/** Closes any pushed screens and shows the tab at `href`. */
+export function returnToTab(href: "/" | "/rhythm"): void {
+  if (router.canDismiss()) {
+    router.dismissTo(href);
+  } else {
+    router.navigate(href);
+  }
+}

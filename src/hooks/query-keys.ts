@@ -1,7 +1,6 @@
 /** The root key of each data source. A feature's hook file appends its own segments. */
 export const queryKeys = {
   anchors: ["anchors"],
-  biometrics: ["biometrics"],
   entitlement: ["entitlement"],
   freeLimit: ["freeLimit"],
   insights: ["insights"],
@@ -15,3 +14,13 @@ export const queryKeys = {
   settings: ["settings"],
   voidReleases: ["voidReleases"],
 } as const;
+
+/** The keys of every query that reads the database. */
+export const RECORD_QUERY_KEYS = [
+  queryKeys.anchors,
+  queryKeys.insights,
+  queryKeys.moodEntries,
+  queryKeys.orbits,
+  queryKeys.scripts,
+  queryKeys.voidReleases,
+];

@@ -12,6 +12,8 @@ export interface Action<Input = void, Result = void> {
   reset: () => void;
   isPending: boolean;
   isSuccess: boolean;
+  /** The input of the latest run. */
+  input: Input | undefined;
   result: Result | undefined;
   error: Error | null;
 }
@@ -24,7 +26,7 @@ export function useAction<Input = void, Result = void>(
   const queryClient = useQueryClient();
   // A ref, because isPending changes only on the next render, which a second tap can precede.
   const isRunningRef = useRef(false);
-  const { mutateAsync, reset, isPending, isSuccess, data, error } = useMutation({
+  const { mutateAsync, reset, isPending, isSuccess, variables, data, error } = useMutation({
     mutationFn: (input: Input) => mutationFn(input),
     onSuccess: () =>
       Promise.all(invalidatedKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey }))),
@@ -40,5 +42,5 @@ export function useAction<Input = void, Result = void>(
     }
   }
 
-  return { run, reset, isPending, isSuccess, result: data, error };
+  return { run, reset, isPending, isSuccess, input: variables, result: data, error };
 }

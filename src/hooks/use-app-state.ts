@@ -15,3 +15,16 @@ export function useAppStateListener(listener: (status: AppStateStatus) => void):
   const handleChange = useEffectEvent(listener);
   useEffect(() => subscribeToAppState((status) => handleChange(status)), []);
 }
+
+/** Runs `effect` on mount and each time the app becomes active. */
+export function useForegroundEffect(effect: () => void): void {
+  const runEffect = useEffectEvent(effect);
+  useEffect(() => {
+    runEffect();
+    return subscribeToAppState((status) => {
+      if (status === "active") {
+        runEffect();
+      }
+    });
+  }, []);
+}

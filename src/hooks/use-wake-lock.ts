@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useId } from "react";
 
 import { useServices } from "@/hooks/use-services";
 import { ignoreError } from "@/lib/errors/ignore-error";
@@ -6,11 +6,12 @@ import { ignoreError } from "@/lib/errors/ignore-error";
 /** Keeps the screen on while the calling component is mounted. */
 export function useWakeLock(): void {
   const { wakeLock } = useServices();
+  const tag = useId();
 
   useEffect(() => {
-    wakeLock.acquire().catch(ignoreError);
+    wakeLock.acquire(tag).catch(ignoreError);
     return () => {
-      wakeLock.release().catch(ignoreError);
+      wakeLock.release(tag).catch(ignoreError);
     };
-  }, [wakeLock]);
+  }, [tag, wakeLock]);
 }

@@ -23,6 +23,13 @@ function runWithHandle<Result>(
   });
 }
 
+async function transferToCache(source: File, operation: "copy" | "move"): Promise<File> {
+  getTransferDirectory().create({ idempotent: true });
+  const destination = new File(getTransferDirectory(), "import.json");
+  await source[operation](destination, { overwrite: true });
+  return destination;
+}
+
 export const transferFiles: TransferFiles = {
   createExportFile: async (fileName) => {
     const file = new File(getTransferDirectory(), fileName);
@@ -44,21 +51,18 @@ export const transferFiles: TransferFiles = {
     if (!pickedFile) {
       return null;
     }
-    getTransferDirectory().create({ idempotent: true });
-    const file = new File(getTransferDirectory(), "import.json");
-    if (Platform.OS === "ios") {
-      // The iOS picker returns its own temporary copy, which nothing else would delete.
-      await pickedFile.move(file, { overwrite: true });
-    } else {
-      await pickedFile.copy(file, { overwrite: true });
-    }
+    // The iOS picker returns its own temporary copy, which is moved so that the cleanup finds it.
+    // Android returns a content URI, which is copied on the first read, after the size check.
+    let localFile = Platform.OS === "ios" ? await transferToCache(pickedFile, "move") : null;
     return {
-      byteCount: file.size,
-      readBytes: (offset, length) =>
-        runWithHandle(file, (handle) => {
+      byteCount: (localFile ?? pickedFile).size,
+      readBytes: async (offset, length) => {
+        localFile ??= await transferToCache(pickedFile, "copy");
+        return runWithHandle(localFile, (handle) => {
           handle.offset = offset;
           return handle.readBytes(length);
-        }),
+        });
+      },
     };
   },
 

@@ -17,4 +17,12 @@ export type Entitlement = z.infer<typeof entitlementSchema>;
 export type LimitedResource = "anchors" | "scripts" | "orbits";
 
 /** The limit or locked feature that opened the paywall. */
-export type PaywallReason = LimitedResource | "library" | "history" | "insights";
+export const paywallReasonSchema = z.enum([
+  "anchors",
+  "scripts",
+  "orbits",
+  "library",
+  "history",
+  "insights",
+]);
+export type PaywallReason = z.infer<typeof paywallReasonSchema>;

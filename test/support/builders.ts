@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { createEmptyRecordSet } from "@/lib/database/tables";
 import { DAY_MS } from "@/lib/time/durations";
 import type { Anchor } from "@/types/anchors";
 import type { Orbit, OrbitAttempt } from "@/types/orbit";
@@ -115,4 +116,17 @@ export function buildSosSession(overrides: Partial<SosSession> = {}): SosSession
     outcome: "yes",
     ...overrides,
   };
+}
+
+/** The text of a version 1 export, with `overrides` as top-level properties. */
+export function buildExportText(overrides: object = {}): string {
+  return JSON.stringify({
+    app: "evenfall",
+    formatVersion: 1,
+    exportedAt: "2027-01-08T12:00:00.000Z",
+    settings: { reminderTime: null, locale: "en-US" },
+    ...createEmptyRecordSet(),
+    images: [],
+    ...overrides,
+  });
 }

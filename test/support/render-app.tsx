@@ -1,6 +1,9 @@
+import { cleanup } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 
 import { AppProviders } from "@/components/app/app-providers";
+import { INITIAL_LOCK_STATE } from "@/lib/lock/lock-state";
+import { useLockStore } from "@/store/lock-store";
 import { hideToast } from "@/store/toast-store";
 import type { Services } from "@/types/services";
 import { resetAppState } from "@test/support/app-state";
@@ -13,8 +16,10 @@ import { flushUpdates } from "@test/support/timers";
 
 /** Launches the real routes at `url` on `services`. Calling it again simulates a restart. */
 export async function launchApp(services: Services, url = "/"): Promise<void> {
+  cleanup();
   resetAppState();
   hideToast();
+  useLockStore.setState(INITIAL_LOCK_STATE);
   renderRouter("./app", {
     initialUrl: url,
     wrapper: ({ children }: React.PropsWithChildren) => (

@@ -1,7 +1,10 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { HomeHeader } from "@/components/home/home-header";
+import { MoodTile } from "@/components/home/mood-tile";
+import { OrbitTile } from "@/components/home/orbit-tile";
 import { SosSphereButton } from "@/components/home/sos-sphere-button";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
@@ -15,11 +18,25 @@ export default function HomeScreen(): ReactNode {
       <ScrollBody>
         <HomeHeader />
         <SosSphereButton />
+        <View className="flex-row gap-3">
+          <MoodTile />
+          <OrbitTile />
+        </View>
         <RowGroup>
           <ListRow
             icon="sparkles-outline"
             {...homeText.voidRow}
             onPress={() => router.navigate("/void")}
+          />
+          <ListRow
+            icon="shuffle"
+            {...homeText.anchorRow}
+            onPress={() => router.navigate("/anchors/random")}
+          />
+          <ListRow
+            icon="chatbubble-ellipses-outline"
+            {...homeText.scriptsRow}
+            onPress={() => router.navigate("/scripts")}
           />
         </RowGroup>
       </ScrollBody>

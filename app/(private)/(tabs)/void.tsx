@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { Keyboard, View } from "react-native";
 import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-controller";
@@ -13,6 +14,7 @@ import { TabScreen } from "@/components/ui/tab-screen";
 import { ReleaseCount } from "@/components/void/release-count";
 import { VoidComposer } from "@/components/void/void-composer";
 import { useAppStateListener } from "@/hooks/use-app-state";
+import { useCaptureProtection } from "@/hooks/use-capture-protection";
 import { useScreenInsets } from "@/hooks/use-screen-insets";
 import { useRecordVoidRelease } from "@/hooks/use-void";
 import { voidText } from "@/i18n/en/void";
@@ -23,6 +25,8 @@ export default function VoidScreen(): ReactNode {
   const isKeyboardOpen = useKeyboardState((state) => state.isVisible);
   const recordRelease = useRecordVoidRelease();
   const [composerKey, setComposerKey] = useState(0);
+
+  useCaptureProtection({ isProtected: useIsFocused() });
 
   // A remount clears the text together with the native input's undo history.
   useAppStateListener((status) => {

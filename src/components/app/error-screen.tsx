@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { StatusScreen } from "@/components/app/status-screen";
 import { ErrorState } from "@/components/ui/error-state";
+import { ScrollBody } from "@/components/ui/scroll-body";
 
 interface ErrorScreenProps {
   error: Error;
@@ -12,7 +13,9 @@ interface ErrorScreenProps {
 export function ErrorScreen({ error, retry }: ErrorScreenProps): ReactNode {
   return (
     <StatusScreen>
-      <ErrorState error={error} onRetry={retry} />
+      <ScrollBody>
+        <ErrorState error={error} onRetry={retry} />
+      </ScrollBody>
     </StatusScreen>
   );
 }

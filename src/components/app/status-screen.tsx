@@ -2,15 +2,21 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { ScreenFrame } from "@/components/ui/screen-frame";
-import { ScrollBody } from "@/components/ui/scroll-body";
 import { SosButton } from "@/components/ui/sos-button";
 
-/** Stands in for the whole app while it loads or after it fails, and keeps SOS one tap away. */
-export function StatusScreen({ children }: { children: ReactNode }): ReactNode {
+interface StatusScreenProps {
+  children?: ReactNode;
+  /** A button opposite the SOS button. */
+  action?: ReactNode;
+}
+
+/** Replaces the private screens while they load, are locked or have failed. SOS stays one tap away. */
+export function StatusScreen({ children, action }: StatusScreenProps): ReactNode {
   return (
     <ScreenFrame>
-      <ScrollBody>{children}</ScrollBody>
-      <View className="h-tabBar items-end justify-center px-3">
+      <View className="flex-1">{children}</View>
+      <View className="min-h-tabBar flex-row items-center px-3">
+        <View className="flex-1 items-start">{action}</View>
         <SosButton placement="floating" />
       </View>
     </ScreenFrame>

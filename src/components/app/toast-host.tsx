@@ -9,8 +9,9 @@ import { useScreenInsets } from "@/hooks/use-screen-insets";
 import { hideToast, useToastStore } from "@/store/toast-store";
 
 const TOAST_DURATION_MS = 2500;
+// Clears the tab bar, and a footer of two buttons.
+const TOAST_BOTTOM_OFFSET = 132;
 
-/** Shows a confirmation between the header's buttons, where it covers no control. */
 export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
   const insets = useScreenInsets();
@@ -27,11 +28,11 @@ export function ToastHost(): ReactNode {
   return (
     toast && (
       <View
-        className="absolute inset-x-[72px] items-center"
-        style={{ top: insets.top, pointerEvents: "none" }}
+        className="absolute inset-x-gutter items-center"
+        style={{ bottom: insets.bottom + TOAST_BOTTOM_OFFSET, pointerEvents: "none" }}
       >
         <FadeIn key={toast.message} style={{ maxWidth: "100%" }}>
-          <View className="min-h-touch min-w-[168px] flex-row items-center justify-center gap-2 rounded-card bg-strong px-4 py-2">
+          <View className="min-h-touch flex-row items-center justify-center gap-2 rounded-card bg-strong px-5 py-2">
             <Icon name="checkmark-circle" size={20} color="violetGlow" />
             <AppText role="status" variant="smallLabel" color="inverse" className="shrink">
               {toast.message}

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
-import { AppText } from "@/components/ui/app-text";
 import { ChipRadioGroup } from "@/components/ui/chip-radio-group";
+import { FieldGroup } from "@/components/ui/field-group";
 import { crisisText } from "@/i18n/en/crisis";
 import { listCrisisRegions } from "@/lib/crisis/crisis-regions";
 
@@ -26,8 +25,7 @@ export function RegionPicker({
   };
 
   return (
-    <View className="gap-2">
-      <AppText variant="label">{crisisText.chooseCountry}</AppText>
+    <FieldGroup label={crisisText.chooseCountry}>
       <ChipRadioGroup
         label={crisisText.chooseCountry}
         options={Object.keys(regionNames)}
@@ -35,6 +33,6 @@ export function RegionPicker({
         value={regionCode}
         onChange={onChange}
       />
-    </View>
+    </FieldGroup>
   );
 }

@@ -65,13 +65,21 @@ export function CheckInStep({
         )}
       </ScrollBody>
       {outcome !== null && (
-        <ScreenFooter tone="dim">
-          <Button variant="secondary" label={sosText.breatheAgain} onPress={onBreatheAgain} />
-          <Button
-            variant={outcome === "no" ? "text" : "primary"}
-            label={commonText.done}
-            onPress={closeScreen}
-          />
+        <ScreenFooter>
+          <View className="flex-row gap-2">
+            <Button
+              className="flex-1"
+              variant="secondary"
+              label={sosText.breatheAgain}
+              onPress={onBreatheAgain}
+            />
+            <Button
+              className="flex-1"
+              variant={outcome === "no" ? "secondary" : "primary"}
+              label={commonText.done}
+              onPress={closeScreen}
+            />
+          </View>
         </ScreenFooter>
       )}
     </>

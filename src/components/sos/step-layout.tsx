@@ -14,7 +14,7 @@ export function StepLayout({ children, positionText, button }: StepLayoutProps):
   return (
     <>
       <ScrollBody>{children}</ScrollBody>
-      <ScreenFooter tone="dim">
+      <ScreenFooter>
         <AppText variant="caption" className="pb-1 text-center">
           {positionText}
         </AppText>

@@ -12,6 +12,8 @@ interface VariantStyle {
 
 const VARIANTS = {
   timer: { className: "font-extrabold text-timer", color: "strong", maxScale: 1.3 },
+  // No line height: on a phone, that of a nested text applies to the whole line.
+  timerUnit: { className: "font-sans text-[17px] tracking-[0.6px]", color: "muted", maxScale: 1.3 },
   title: { className: "font-extrabold text-title", color: "strong", maxScale: 1.4 },
   subtitle: { className: "font-extrabold text-subtitle", color: "strong", maxScale: 1.7 },
   heading: { className: "font-extrabold text-heading", color: "strong" },
@@ -21,6 +23,7 @@ const VARIANTS = {
   micro: { className: "font-semibold text-micro", color: "muted", maxScale: 1.3 },
   body: { className: "font-sans text-body", color: "regular" },
   caption: { className: "font-sans text-caption", color: "muted" },
+  excerpt: { className: "font-serif text-body", color: "regular" },
   note: { className: "font-serif text-note", color: "strong" },
   quote: { className: "font-serif text-quote", color: "strong" },
   affirmation: { className: "font-serif text-affirmation", color: "strong", maxScale: 1.4 },

@@ -19,7 +19,7 @@ export function ChipRadioGroup<Option extends string>({
   onChange,
 }: ChipRadioGroupProps<Option>): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
+    <View role="radiogroup" aria-label={label} className="shrink flex-row flex-wrap gap-x-2">
       {options.map((option) => (
         <Chip
           key={option}

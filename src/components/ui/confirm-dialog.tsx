@@ -12,6 +12,7 @@ interface ConfirmDialogProps {
   onConfirm: () => void;
   onCancel: () => void;
   isDestructive?: boolean;
+  isConfirmDisabled?: boolean;
   /** The action that `onConfirm` runs. The dialog shows its progress and its failure. */
   action?: { isPending: boolean; error: Error | null };
   /** Controls between the message and the buttons. */
@@ -24,6 +25,7 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
   isDestructive = false,
+  isConfirmDisabled = false,
   action,
   children,
 }: ConfirmDialogProps): ReactNode {
@@ -37,6 +39,7 @@ export function ConfirmDialog({
           variant={isDestructive ? "destructive" : "primary"}
           label={text.confirm}
           isBusy={action?.isPending}
+          isDisabled={isConfirmDisabled}
           onPress={onConfirm}
         />
         <Button variant="secondary" label={text.cancel ?? commonText.cancel} onPress={onCancel} />

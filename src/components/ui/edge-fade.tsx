@@ -1,17 +1,21 @@
 import { LinearGradient } from "expo-linear-gradient";
-import type { ReactNode } from "react";
+import { createContext, useContext, type ReactNode } from "react";
 
-import { getBackdropBottomColor, type BackdropTone } from "@/components/ui/backdrop";
 import { applyOpacity } from "@/design-system/apply-opacity";
+import { colors } from "@/design-system/tokens";
 
 const FADE_HEIGHT = 14;
 
+/** The colour at the bottom of the current screen's backdrop. */
+export const FadeColorContext = createContext<string>(colors.canvasDeep);
+
 /** Overlaps the bottom edge of the preceding scroll view, so that its content fades out there. */
-export function EdgeFade({ tone }: { tone: BackdropTone }): ReactNode {
-  const color = getBackdropBottomColor(tone);
+export function EdgeFade(): ReactNode {
+  const color = useContext(FadeColorContext);
   return (
     <LinearGradient
       colors={[applyOpacity(color, 0), color]}
+      locations={[0, 0.8]}
       style={{ height: FADE_HEIGHT, marginTop: -FADE_HEIGHT, pointerEvents: "none" }}
     />
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { AnnouncedHeading } from "@/components/ui/announced-heading";
 import { AppText } from "@/components/ui/app-text";
 
 interface EmptyStateProps {
@@ -17,9 +18,7 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
     <View className="grow items-center justify-center gap-5 py-3">
       {illustration}
       <View className="max-w-[320px] gap-2">
-        <AppText role="heading" variant="subtitle" className="text-center">
-          {title}
-        </AppText>
+        <AnnouncedHeading variant="subtitle" text={title} />
         <AppText className="text-center">{message}</AppText>
       </View>
       {children !== undefined && <View className="min-w-[230px] max-w-full gap-2">{children}</View>}

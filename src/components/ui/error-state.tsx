@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconIllustration } from "@/components/ui/icon-illustration";
-import { useAnnouncement } from "@/hooks/use-announcement";
 import { commonText } from "@/i18n/en/common";
 import { errorText } from "@/i18n/en/errors";
 import { getErrorMessage } from "@/lib/errors/get-error-message";
@@ -14,14 +13,11 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
-  const message = getErrorMessage(error);
-  useAnnouncement(message);
-
   return (
     <EmptyState
       illustration={<IconIllustration icon="cloudy-night-outline" />}
       title={errorText.loadFailedTitle}
-      message={message}
+      message={getErrorMessage(error)}
     >
       <Button variant="secondary" icon="refresh" label={commonText.retry} onPress={onRetry} />
     </EmptyState>

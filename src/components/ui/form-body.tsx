@@ -1,42 +1,50 @@
 import { useState, type ReactNode } from "react";
-import { Platform, View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 
+import { EdgeFade } from "@/components/ui/edge-fade";
+import { ErrorNotice } from "@/components/ui/error-notice";
+import { KeyboardScrollView } from "@/components/ui/keyboard-scroll-view";
 import { ScreenFooter } from "@/components/ui/screen-footer";
 import { SCROLL_CONTENT_STYLE } from "@/components/ui/scroll-body";
 import { useScreenInsets } from "@/hooks/use-screen-insets";
 
 // Space below the caret for the field's character count.
 const CARET_MARGIN = 48;
+const FOOTER_PADDING = 8;
 
 interface FormBodyProps {
   children: ReactNode;
-  /** The error notice and the main button. They stay above the keyboard. */
+  /** The failure of the latest save, shown above `footer`. */
+  error?: Error | null;
+  /** The main button. */
   footer: ReactNode;
 }
 
 /** The scrolling content of a pushed form. The keyboard covers neither the caret nor `footer`. */
-export function FormBody({ children, footer }: FormBodyProps): ReactNode {
+export function FormBody({ children, error = null, footer }: FormBodyProps): ReactNode {
   const insets = useScreenInsets();
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <>
-      <KeyboardAwareScrollView
+      <KeyboardScrollView
         bottomOffset={footerHeight + CARET_MARGIN}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode={Platform.select({ ios: "interactive", android: "on-drag" })}
-        showsVerticalScrollIndicator={false}
+
         contentContainerStyle={SCROLL_CONTENT_STYLE}
       >
         {children}
-      </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      </KeyboardScrollView>
+      <EdgeFade />
+      <KeyboardStickyView offset={{ opened: insets.bottom - FOOTER_PADDING }}>
         <View
-          className="bg-canvasDeep pb-2"
+          className="-mb-2 bg-canvasDeep py-2"
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
         >
-          <ScreenFooter>{footer}</ScreenFooter>
+          <ScreenFooter>
+            <ErrorNotice error={error} />
+            {footer}
+          </ScreenFooter>
         </View>
       </KeyboardStickyView>
     </>

@@ -1,9 +1,10 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
-import { useEffect, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { Keyboard } from "react-native";
 
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import { useCloseScreenWhen } from "@/hooks/use-close-screen-when";
 import { commonText } from "@/i18n/en/common";
 
 interface FormExitProps {
@@ -24,11 +25,7 @@ export function FormExit({ hasChanges, isSaved }: FormExitProps): ReactNode {
     setBlockedAction(data.action);
   });
 
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
+  useCloseScreenWhen(isSaved);
 
   return (
     blockedAction && (

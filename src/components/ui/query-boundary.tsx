@@ -3,8 +3,14 @@ import type { ReactNode } from "react";
 import { ErrorState } from "@/components/ui/error-state";
 import { LoadingState } from "@/components/ui/loading-state";
 
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => unknown;
+}
+
 interface QueryBoundaryProps<Data> {
-  query: { data: Data | undefined; error: Error | null; refetch: () => unknown };
+  query: QueryState<Data>;
   children: (data: Data) => ReactNode;
 }
 

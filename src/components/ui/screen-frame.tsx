@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Backdrop, type BackdropTone } from "@/components/ui/backdrop";
+import { Backdrop, getBackdropBottomColor, type BackdropTone } from "@/components/ui/backdrop";
+import { FadeColorContext } from "@/components/ui/edge-fade";
 import { useScreenInsets } from "@/hooks/use-screen-insets";
 
 interface ScreenFrameProps {
@@ -19,7 +20,7 @@ export function ScreenFrame({ children, tone = "canvas" }: ScreenFrameProps): Re
         className="w-full max-w-column flex-1 self-center"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
       >
-        {children}
+        <FadeColorContext value={getBackdropBottomColor(tone)}>{children}</FadeColorContext>
       </View>
     </View>
   );

@@ -4,6 +4,7 @@ import { Modal, Pressable, ScrollView, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { ContentHiddenContext } from "@/hooks/use-is-screen-visible";
 import { useScreenInsets } from "@/hooks/use-screen-insets";
 import { commonText } from "@/i18n/en/common";
@@ -22,6 +23,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const insets = useScreenInsets();
   const isFocused = useIsFocused();
   const isContentHidden = useContext(ContentHiddenContext);
+  useAnnouncement(title);
 
   // A Modal has its own native window, which would cover the lock screen or the next route.
   if (isContentHidden || !isFocused) {

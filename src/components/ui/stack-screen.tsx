@@ -16,14 +16,20 @@ interface StackScreenProps {
   title?: string;
   /** "close" for a form or another task that the user can abandon. */
   exit?: keyof typeof EXIT_ICONS;
+  onExit?: () => void;
 }
 
 /** A pushed screen, whose header holds the exit button, the title and SOS. */
-export function StackScreen({ children, title, exit = "back" }: StackScreenProps): ReactNode {
+export function StackScreen({
+  children,
+  title,
+  exit = "back",
+  onExit = closeScreen,
+}: StackScreenProps): ReactNode {
   return (
     <ScreenFrame>
       <View className="flex-row items-center justify-between gap-3 px-gutter pb-2">
-        <IconButton icon={EXIT_ICONS[exit]} label={commonText[exit]} onPress={closeScreen} />
+        <IconButton icon={EXIT_ICONS[exit]} label={commonText[exit]} onPress={onExit} />
         {title !== undefined && (
           <AppText role="heading" variant="label" numberOfLines={2} className="flex-1 text-center">
             {title}

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { BackdropTone } from "@/components/ui/backdrop";
-import { EdgeFade } from "@/components/ui/edge-fade";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 
 interface TabScreenProps {
@@ -11,11 +10,10 @@ interface TabScreenProps {
   tone?: BackdropTone;
 }
 
-export function TabScreen({ children, tone = "canvas" }: TabScreenProps): ReactNode {
+export function TabScreen({ children, tone }: TabScreenProps): ReactNode {
   return (
     <ScreenFrame tone={tone}>
       <View className="flex-1">{children}</View>
-      <EdgeFade tone={tone} />
       <View className="h-tabBar" />
     </ScreenFrame>
   );

@@ -1,4 +1,4 @@
-import { formatNumber } from "@/i18n/en/format-count";
+import { formatNumber } from "@/i18n/en/format-number";
 
 export const commonText = {
   appName: "Evenfall",
@@ -6,6 +6,7 @@ export const commonText = {
   cancel: "Cancel",
   close: "Close",
   delete: "Delete",
+  deleted: "Deleted",
   dismiss: "Dismiss",
   done: "Done",
   edit: "Edit",
@@ -15,6 +16,7 @@ export const commonText = {
   optional: "optional",
   retry: "Try again",
   save: "Save",
+  saved: "Saved",
   sos: "SOS",
   sosLabel: "SOS, calm down now",
   formatCharacterCount: (length: number, maxLength: number): string =>

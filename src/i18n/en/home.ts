@@ -2,7 +2,7 @@ export const homeText = {
   title: "One breath at a time",
   settings: "Settings",
   sosHint: "Spiraling? Tap to slow it down.",
-  retryTile: "Didn't load. Try again",
+  tileFailed: "Didn't load",
   formatOverline: (weekday: string, hour: number): string => {
     if (hour < 5) {
       return `Early ${weekday}`;

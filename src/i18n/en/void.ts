@@ -1,4 +1,4 @@
-import { formatCount } from "@/i18n/en/format-count";
+import { formatCount } from "@/i18n/en/format-number";
 
 export const voidText = {
   overline: "The Void",

@@ -49,6 +49,7 @@ const MIGRATIONS: readonly string[] = [
     weekday_index INTEGER AS (CAST(strftime('%w', data ->> 'date') AS INTEGER)) STORED
   );
   CREATE UNIQUE INDEX mood_entries_by_date ON mood_entries (date);
+  CREATE INDEX mood_entries_by_mood ON mood_entries (mood, weekday_index, interaction, date);
 
   CREATE TABLE sos_sessions (
     id TEXT PRIMARY KEY,

@@ -41,3 +41,15 @@ export const tables: { [Key in TableKey]: Table<RecordTypes[Key]> } = {
 };
 
 export const TABLE_KEYS = Object.keys(tables) as TableKey[];
+
+export function createEmptyRecordSet(): RecordSet {
+  return {
+    anchors: [],
+    scripts: [],
+    orbits: [],
+    orbitAttempts: [],
+    moodEntries: [],
+    sosSessions: [],
+    voidReleases: [],
+  };
+}

@@ -1,4 +1,5 @@
 import { UnreadableDataError } from "@/lib/errors/errors";
+import { ignoreError } from "@/lib/errors/ignore-error";
 import { calculateRetryDelayMs } from "@/lib/lock/retry-delay";
 import { deleteSetting, writeSetting } from "@/lib/settings/settings";
 import { readStoredValue, writeStoredValue } from "@/lib/storage/stored-value";
@@ -46,7 +47,8 @@ export async function enableLock(
 /** Clears the setting first, so that a failure cannot leave a lock without a PIN. */
 export async function disableLock({ secureStorage, settingsStorage }: LockServices): Promise<void> {
   await deleteSetting(settingsStorage, "isLockEnabled");
-  await secureStorage.removeItem(PIN_KEY);
+  // The lock is already off, and a PIN without the setting has no effect.
+  await secureStorage.removeItem(PIN_KEY).catch(ignoreError);
 }
 
 /** Counts a wrong `pin` as a failed attempt. During the retry delay, no PIN is checked or counted. */

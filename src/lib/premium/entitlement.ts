@@ -1,3 +1,4 @@
+import { ignoreError } from "@/lib/errors/ignore-error";
 import { readStoredValue, writeStoredValue } from "@/lib/storage/stored-value";
 import { entitlementSchema, PREMIUM_PRODUCT_ID, type Entitlement } from "@/types/premium";
 import type { Services } from "@/types/services";
@@ -27,23 +28,23 @@ export function writeCachedEntitlement(
   });
 }
 
-/** Runs `operation` on the store and caches a definite answer. Rejects only when the cache fails. */
+/** Runs `operation` on the store and caches a definite answer. Rejects only when the write fails. */
 export async function runStoreOperation(
   services: Pick<Services, "billing" | "clock" | "secureStorage">,
   operation: StoreOperation,
 ): Promise<StoreResult["status"]> {
   const { billing, secureStorage } = services;
-  const cachedJsonAtStart = await secureStorage.getItem(ENTITLEMENT_KEY);
+  // An unreadable cache must not prevent the store's answer from replacing it.
+  const readCachedJson = (): Promise<unknown> =>
+    secureStorage.getItem(ENTITLEMENT_KEY).catch(ignoreError);
+  const cachedJsonAtStart = await readCachedJson();
   const result = await billing[operation]().catch(() => ({ status: "unknown" }) as const);
 
   if (result.status === "owned") {
     await writeCachedEntitlement(services, result.purchaseToken);
   }
   // A "not_owned" answer is outdated when a purchase was cached while the store was answering.
-  if (
-    result.status === "not_owned" &&
-    cachedJsonAtStart === (await secureStorage.getItem(ENTITLEMENT_KEY))
-  ) {
+  if (result.status === "not_owned" && cachedJsonAtStart === (await readCachedJson())) {
     await writeCachedEntitlement(services, null);
   }
   return result.status;

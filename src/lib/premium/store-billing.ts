@@ -35,8 +35,8 @@ export function createStoreBilling(nativeStore: NativeStore | null): Billing {
   // the grant, because the query at each launch and foreground tries again.
   function acknowledgePurchases(purchases: NativePurchase[]): void {
     for (const { token, state, isAcknowledged } of purchases) {
-      if (state === "purchased" && !isAcknowledged) {
-        getStore().acknowledge(token).catch(ignoreError);
+      if (state === "purchased" && isAcknowledged === false) {
+        getStore().acknowledge?.(token).catch(ignoreError);
       }
     }
   }

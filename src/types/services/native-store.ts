@@ -2,8 +2,8 @@ export interface NativePurchase {
   /** The Play purchase token, or the StoreKit transaction id. */
   token: string;
   state: "purchased" | "pending" | "revoked" | "unverified";
-  /** False until the purchase is acknowledged on Android, or finished on iOS. */
-  isAcknowledged: boolean;
+  /** Android only. */
+  isAcknowledged?: boolean;
 }
 
 export interface NativePurchaseList {
@@ -20,7 +20,8 @@ export interface NativeStore {
     purchases: NativePurchase[];
   }>;
   queryPurchases: (productId: string) => Promise<NativePurchaseList>;
-  acknowledge: (token: string) => Promise<void>;
+  /** Android only. The iOS module finishes each verified transaction itself. */
+  acknowledge?: (token: string) => Promise<void>;
   /** iOS only: AppStore.sync(). */
   sync?: () => Promise<"synced" | "cancelled">;
 }

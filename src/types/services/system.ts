@@ -23,8 +23,9 @@ export interface Haptics {
 }
 
 export interface WakeLock {
-  acquire: () => Promise<void>;
-  release: () => Promise<void>;
+  /** Keeps the screen on until every `tag` is released. */
+  acquire: (tag: string) => Promise<void>;
+  release: (tag: string) => Promise<void>;
 }
 
 export interface Clipboard {

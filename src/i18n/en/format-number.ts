@@ -8,3 +8,8 @@ export function formatNumber(value: number): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
+
+/** Rounds half up to one decimal. `toFixed` alone gives "3.1" for 3.15, which is stored as 3.1499…. */
+export function formatAverage(average: number): string {
+  return (Math.round(average * 10) / 10).toFixed(1);
+}

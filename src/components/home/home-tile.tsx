@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { Card } from "@/components/ui/card";
+
+interface HomeTileProps {
+  caption: string;
+  value: string;
+  graphic: ReactNode;
+  onPress: () => void;
+}
+
+export function HomeTile({ caption, value, graphic, onPress }: HomeTileProps): ReactNode {
+  return (
+    <Card className="min-h-[104px] flex-1 justify-between gap-2 p-4" onPress={onPress}>
+      <View className="min-h-9 flex-row items-center justify-between">
+        <AppText variant="caption" className="-mr-2 shrink">
+          {caption}
+        </AppText>
+        {graphic}
+      </View>
+      <AppText variant="heading" maxFontSizeMultiplier={1.5}>
+        {value}
+      </AppText>
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { FallbackTile } from "@/components/home/fallback-tile";
+import { HomeTile } from "@/components/home/home-tile";
+import { ProgressRing } from "@/components/ui/progress-ring";
+import { useElapsedMs, useLongestRunningOrbit } from "@/hooks/use-orbit";
+import { formatDuration } from "@/i18n/en/format-duration";
+import { homeText } from "@/i18n/en/home";
+import { calculateMilestoneProgress } from "@/lib/orbit/milestones";
+import { MINUTE_MS } from "@/lib/time/durations";
+import type { Orbit } from "@/types/orbit";
+
+function RunningOrbitTile({ orbit }: { orbit: Orbit }): ReactNode {
+  const elapsedMs = useElapsedMs(orbit, MINUTE_MS);
+  return (
+    <HomeTile
+      caption={homeText.orbitTile.caption}
+      value={formatDuration(elapsedMs)}
+      graphic={
+        <ProgressRing
+          size={34}
+          strokeWidth={3}
+          progress={calculateMilestoneProgress(elapsedMs).progress}
+        />
+      }
+      onPress={() => router.navigate(`/orbit/${orbit.id}`)}
+    />
+  );
+}
+
+/** Shows neither label nor intention, because Home is the screen that other people glimpse. */
+export function OrbitTile(): ReactNode {
+  const orbitQuery = useLongestRunningOrbit();
+
+  if (!orbitQuery.data || orbitQuery.error) {
+    return (
+      <FallbackTile
+        query={orbitQuery}
+        text={homeText.orbitTile}
+        onPress={() => router.navigate("/orbit")}
+      />
+    );
+  }
+  return <RunningOrbitTile orbit={orbitQuery.data} />;
+}

@@ -1,0 +1,24 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { ReactNode } from "react";
+
+import { EdgeFade } from "@/components/ui/edge-fade";
+import { CONTENT_PADDING } from "@/components/ui/scroll-body";
+
+// Enabled by default, it would keep a record that is added at the top scrolled out of view.
+const SCROLL_ANCHORING = { disabled: true };
+
+/** The virtualized counterpart of ScrollBody. */
+export function VirtualList<Item>(listProps: FlashListProps<Item>): ReactNode {
+  return (
+    <>
+      <FlashList
+        contentContainerStyle={CONTENT_PADDING}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        showsVerticalScrollIndicator={false}
+        {...listProps}
+      />
+      <EdgeFade />
+    </>
+  );
+}

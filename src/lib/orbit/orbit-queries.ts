@@ -1,0 +1,23 @@
+import { findRecord, listRecords, type RecordList } from "@/lib/database/read-records";
+import { tables } from "@/lib/database/tables";
+import type { Orbit, OrbitAttempt } from "@/types/orbit";
+import type { SqlReader } from "@/types/services/database";
+
+/** Active orbits come first, and within a status the longest-running. */
+export function listOrbits(reader: SqlReader): Promise<RecordList<Orbit>> {
+  return listRecords(reader, tables.orbits, "ORDER BY status != 'active', current_start_at");
+}
+
+export function findLongestRunningOrbit(reader: SqlReader): Promise<Orbit | null> {
+  return findRecord(reader, tables.orbits, "WHERE status = 'active' ORDER BY current_start_at");
+}
+
+/** Newest first. */
+export function listOrbitAttempts(
+  reader: SqlReader,
+  orbitId: string,
+): Promise<RecordList<OrbitAttempt>> {
+  return listRecords(reader, tables.orbitAttempts, "WHERE orbit_id = ? ORDER BY end_at DESC", [
+    orbitId,
+  ]);
+}
