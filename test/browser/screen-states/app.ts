@@ -15,7 +15,13 @@ export const APP_STATES: ScreenState[] = [
     prepare: (page) => pressButtons(page, "Next", "Next"),
     expectedText: "but not therapy",
   },
-  { name: "home-empty", url: "/?scenario=empty", expectedText: "One breath" },
+  { name: "home-empty", url: "/?scenario=empty", expectedText: "Start an orbit" },
+  { name: "home-filled", url: "/?scenario=premium", expectedText: "12d 7h" },
+  {
+    name: "home-unreadable",
+    url: "/?scenario=empty&storage=unreadable",
+    expectedText: "Try again",
+  },
   { name: "app-not-found", url: "/unknown?scenario=empty", expectedText: "nothing here" },
   {
     name: "app-error",

@@ -36,3 +36,11 @@ export async function chooseFile(
   await pressButtons(page, buttonName);
   await (await fileChooserPromise).setFiles(file);
 }
+
+export function enterPin(page: Page, pin: string): Promise<void> {
+  return pressButtons(page, ...pin.split(""));
+}
+
+export function scrollToText(page: Page, text: string | RegExp): Promise<void> {
+  return getText(page, text).evaluate((element) => element.scrollIntoView({ block: "center" }));
+}
