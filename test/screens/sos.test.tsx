@@ -7,6 +7,7 @@ import { createFullStorage, createUnreadableDatabase } from "@dev/fakes/storage-
 import { suspendApp } from "@test/support/app-state";
 import { createTestServices } from "@test/support/create-test-services";
 import {
+  advanceSos,
   doubleTapButton,
   getControl,
   pressButtons,
@@ -16,12 +17,8 @@ import { launchApp, renderApp } from "@test/support/render-app";
 import { readTable } from "@test/support/stored-data";
 import { advanceTime } from "@test/support/timers";
 
-function skipAhead(nextCount: number): Promise<void> {
-  return pressButtons("Skip", ...Array<string>(nextCount).fill("Next"));
-}
-
 async function answerCheckIn(answer: string): Promise<void> {
-  await skipAhead(8);
+  await advanceSos(8);
   await pressControl("radio", answer);
 }
 
@@ -111,7 +108,7 @@ describe("breathing", () => {
 describe("later steps", () => {
   it("shows three distinct affirmations", async () => {
     await renderApp("/sos");
-    await skipAhead(4);
+    await advanceSos(4);
     const shownAffirmations: string[] = [];
     for (let index = 0; index < 3; index += 1) {
       await pressButtons("Next");

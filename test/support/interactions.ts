@@ -49,3 +49,22 @@ export async function openLink(url: string): Promise<void> {
   act(() => router.navigate(url));
   await flushUpdates();
 }
+
+export function enterPin(digits: string): Promise<void> {
+  return pressButtons(...digits.split(""));
+}
+
+/** Skips the breathing step of SOS, then presses "Next" `nextCount` times. Eight reach the last step. */
+export function advanceSos(nextCount: number): Promise<void> {
+  return pressButtons("Skip", ...Array<string>(nextCount).fill("Next"));
+}
+
+export async function saveMood(moodName: string): Promise<void> {
+  await pressControl("radio", moodName);
+  await pressButtons("Save");
+}
+
+export async function confirmDeleteAll(): Promise<void> {
+  await typeText("Type DELETE to confirm", "DELETE");
+  await pressButtons("Delete everything");
+}

@@ -1,4 +1,4 @@
-import { cleanup } from "@testing-library/react-native";
+import { cleanupAsync } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 
 import { AppProviders } from "@/components/app/app-providers";
@@ -16,7 +16,7 @@ import { flushUpdates } from "@test/support/timers";
 
 /** Launches the real routes at `url` on `services`. Calling it again simulates a restart. */
 export async function launchApp(services: Services, url = "/"): Promise<void> {
-  cleanup();
+  await cleanupAsync();
   resetAppState();
   hideToast();
   useLockStore.setState(INITIAL_LOCK_STATE);

@@ -21,3 +21,14 @@ export function createWriteFaults(): WriteFaults {
     hasFailed: () => remainingWriteCount < 0,
   };
 }
+
+/** Runs `attemptAction` for writeIndex 0, 1, 2 and so on, until the action ends before that write. */
+export async function runWithEachWriteFailing(
+  attemptAction: (writeIndex: number) => Promise<WriteFaults>,
+): Promise<void> {
+  let writeIndex = 0;
+  while ((await attemptAction(writeIndex)).hasFailed()) {
+    writeIndex += 1;
+  }
+  expect(writeIndex).toBeGreaterThan(0);
+}

@@ -3,12 +3,12 @@ import type { Page } from "@playwright/test";
 import { pressButtons, selectRadio } from "@test/browser/support/actions";
 import type { ScreenState } from "@test/browser/support/screen-state";
 
-function skipAhead(page: Page, nextCount: number): Promise<void> {
+function advanceSos(page: Page, nextCount: number): Promise<void> {
   return pressButtons(page, "Skip", ...Array<string>(nextCount).fill("Next"));
 }
 
 async function answerCheckIn(page: Page, answer: string): Promise<void> {
-  await skipAhead(page, 8);
+  await advanceSos(page, 8);
   await selectRadio(page, answer);
 }
 
@@ -17,19 +17,19 @@ export const SOS_STATES: ScreenState[] = [
   {
     name: "sos-grounding",
     url: "/sos",
-    prepare: (page) => skipAhead(page, 0),
+    prepare: (page) => advanceSos(page, 0),
     expectedText: "Name 5 things",
   },
   {
     name: "sos-affirmation",
     url: "/sos",
-    prepare: (page) => skipAhead(page, 6),
+    prepare: (page) => advanceSos(page, 6),
     expectedText: "2 of 3",
   },
   {
     name: "sos-check-in",
     url: "/sos",
-    prepare: (page) => skipAhead(page, 8),
+    prepare: (page) => advanceSos(page, 8),
     expectedText: "Feel calmer?",
   },
   {
