@@ -38,5 +38,6 @@ export const browserTransferFiles: TransferFiles = {
       input.click();
     }),
 
+  deleteImportFile: () => Promise.resolve(),
   deleteTemporaryFiles: () => Promise.resolve(),
 };

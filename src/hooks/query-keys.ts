@@ -1,6 +1,7 @@
 /** The root key of each data source. A feature's hook file appends its own segments. */
 export const queryKeys = {
   anchors: ["anchors"],
+  dateFormatter: ["dateFormatter"],
   entitlement: ["entitlement"],
   freeLimit: ["freeLimit"],
   insights: ["insights"],

@@ -35,7 +35,7 @@ export function useRandomAnchor(previousId: string | null): UseQueryResult<Ancho
 
 export function usePickPhoto(): Action<void, PhotoPickResult> {
   const { photoLibrary } = useServices();
-  useTemporaryFileCleanup(photoLibrary);
+  useTemporaryFileCleanup(photoLibrary.deleteTemporaryFiles);
   return useAction(() => runWithSystemDialog(photoLibrary.pickPhoto));
 }
 

@@ -2,14 +2,12 @@ import { useEffect } from "react";
 
 import { ignoreError } from "@/lib/errors/ignore-error";
 
-/** Deletes the temporary files of `service` on unmount. After a failure, the next launch deletes them. */
-export function useTemporaryFileCleanup(service: {
-  deleteTemporaryFiles: () => Promise<void>;
-}): void {
+/** Calls `deleteFiles` on unmount. After a failure, the cleanup at the next launch deletes them. */
+export function useTemporaryFileCleanup(deleteFiles: () => Promise<void>): void {
   useEffect(
     () => () => {
-      service.deleteTemporaryFiles().catch(ignoreError);
+      deleteFiles().catch(ignoreError);
     },
-    [service],
+    [deleteFiles],
   );
 }

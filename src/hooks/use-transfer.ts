@@ -40,7 +40,7 @@ export function useImportFlow(): ImportFlow {
   const services = useServices();
   const { disk, transferFiles } = services;
   const [progress, setProgress] = useState(0);
-  useTemporaryFileCleanup(transferFiles);
+  useTemporaryFileCleanup(transferFiles.deleteImportFile);
 
   const pickFile = useAction(async () => {
     setProgress(0);

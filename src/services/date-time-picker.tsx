@@ -1,5 +1,7 @@
-import NativeDateTimePicker from "@react-native-community/datetimepicker";
-import { useState, type ReactNode } from "react";
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from "@react-native-community/datetimepicker";
+import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { Platform } from "react-native";
 
 import type { DateTimePickerProps } from "@/types/services/date-time-picker";
@@ -29,7 +31,10 @@ function IosPicker({
   );
 }
 
-/** Android has no combined dialog, so mode "datetime" shows the date dialog, then the time dialog. */
+/**
+ * Opens the dialogs once, on mount, because the library's component reopens and resets them on
+ * each render. Android has no combined dialog, so mode "datetime" asks for the day, then the time.
+ */
 function AndroidPicker({
   mode,
   value,
@@ -39,35 +44,37 @@ function AndroidPicker({
   onChange,
   onClose,
 }: DateTimePickerProps): ReactNode {
-  const [pickedDay, setPickedDay] = useState(mode === "time" ? value : null);
+  const openDialogs = useEffectEvent(() => {
+    const sharedOptions = { timeZoneName: timeZone, onDismiss: onClose };
 
-  if (pickedDay === null) {
-    return (
-      <NativeDateTimePicker
-        key="date"
-        mode="date"
-        value={value}
-        timeZoneName={timeZone}
-        minimumDate={minimumDate}
-        maximumDate={maximumDate}
-        onValueChange={(_event, pickedValue) => setPickedDay(pickedValue)}
-        onDismiss={onClose}
-      />
-    );
-  }
-  return (
-    <NativeDateTimePicker
-      key="time"
-      mode="time"
-      value={pickedDay}
-      timeZoneName={timeZone}
-      onValueChange={(_event, pickedValue) => {
-        onClose();
-        onChange(pickedValue);
-      }}
-      onDismiss={onClose}
-    />
-  );
+    function openTimeDialog(day: Date): void {
+      DateTimePickerAndroid.open({
+        ...sharedOptions,
+        mode: "time",
+        value: day,
+        onValueChange: (_event, pickedValue) => {
+          onClose();
+          onChange(pickedValue);
+        },
+      });
+    }
+
+    if (mode === "time") {
+      openTimeDialog(value);
+    } else {
+      DateTimePickerAndroid.open({
+        ...sharedOptions,
+        mode: "date",
+        value,
+        minimumDate,
+        maximumDate,
+        onValueChange: (_event, day) => openTimeDialog(day),
+      });
+    }
+  });
+
+  useEffect(() => openDialogs(), []);
+  return null;
 }
 
 export const DateTimePicker = Platform.OS === "android" ? AndroidPicker : IosPicker;

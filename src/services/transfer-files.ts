@@ -9,6 +9,10 @@ function getTransferDirectory(): Directory {
   return new Directory(Paths.cache, "transfer");
 }
 
+function getImportFile(): File {
+  return new File(getTransferDirectory(), "import.json");
+}
+
 function runWithHandle<Result>(
   file: File,
   operation: (handle: FileHandle) => Result,
@@ -25,7 +29,7 @@ function runWithHandle<Result>(
 
 async function transferToCache(source: File, operation: "copy" | "move"): Promise<File> {
   getTransferDirectory().create({ idempotent: true });
-  const destination = new File(getTransferDirectory(), "import.json");
+  const destination = getImportFile();
   await source[operation](destination, { overwrite: true });
   return destination;
 }
@@ -66,5 +70,6 @@ export const transferFiles: TransferFiles = {
     };
   },
 
+  deleteImportFile: () => deleteIfExists(getImportFile()),
   deleteTemporaryFiles: () => deleteIfExists(getTransferDirectory()),
 };

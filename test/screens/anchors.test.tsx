@@ -1,9 +1,10 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
 import { buildImageAnchor, buildList, buildTextAnchor } from "@test/support/builders";
 import type { TestServices } from "@test/support/create-test-services";
 import { doubleTapButton, pressButtons, typeText } from "@test/support/interactions";
 import { renderApp } from "@test/support/render-app";
 import { readTable } from "@test/support/stored-data";
-import { fireEvent, screen } from "@testing-library/react-native";
 
 async function renderTypedForm(): Promise<TestServices> {
   const services = await renderApp("/anchors");

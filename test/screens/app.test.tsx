@@ -1,3 +1,7 @@
+import { act, screen } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+
 import { MINUTE_MS } from "@/lib/time/durations";
 import { createUnreadableDatabase } from "@dev/fakes/storage-faults";
 import {
@@ -13,9 +17,6 @@ import { getControl, pressButtons, pressControl, saveMood } from "@test/support/
 import { launchApp, renderApp } from "@test/support/render-app";
 import { insertUnreadableRow } from "@test/support/stored-data";
 import { advanceTime } from "@test/support/timers";
-import { act, screen } from "@testing-library/react-native";
-import { State } from "react-native-gesture-handler";
-import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 const UNKNOWN_ID = "00000000-0000-4000-8000-000000000000";
 

@@ -1,7 +1,8 @@
+import { screen } from "@testing-library/react-native";
+
 import { createTestServices, type TestServices } from "@test/support/create-test-services";
 import { pressButtons, pressControl } from "@test/support/interactions";
 import { launchApp } from "@test/support/render-app";
-import { screen } from "@testing-library/react-native";
 
 async function renderInRegion(regionCode: string | null): Promise<TestServices> {
   const services = await createTestServices();

@@ -1,6 +1,7 @@
+import { screen } from "@testing-library/react-native";
+
 import type { RecordSet } from "@/lib/database/tables";
 import { DAY_MS } from "@/lib/time/durations";
-import type { Orbit } from "@/types/orbit";
 import type { Interaction, Mood, MoodEntry } from "@/types/rhythm";
 import { suspendApp } from "@test/support/app-state";
 import {
@@ -13,7 +14,6 @@ import {
 import type { TestServices } from "@test/support/create-test-services";
 import { pressButtons, pressControl } from "@test/support/interactions";
 import { renderApp } from "@test/support/render-app";
-import { screen } from "@testing-library/react-native";
 
 function renderInsights(records: Partial<RecordSet>): Promise<TestServices> {
   return renderApp("/insights", {

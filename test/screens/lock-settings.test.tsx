@@ -1,9 +1,10 @@
+import { screen } from "@testing-library/react-native";
+
 import { verifyPin } from "@/lib/lock/pin";
 import { readSettings } from "@/lib/settings/settings";
 import type { TestServices } from "@test/support/create-test-services";
 import { enterPin, getControl, pressButtons, pressControl } from "@test/support/interactions";
 import { renderApp } from "@test/support/render-app";
-import { screen } from "@testing-library/react-native";
 
 const PIN = "2580";
 

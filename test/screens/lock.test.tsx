@@ -1,3 +1,6 @@
+import { act, screen } from "@testing-library/react-native";
+import { AccessibilityInfo, BackHandler, Platform } from "react-native";
+
 import { enableLock, savePin } from "@/lib/lock/pin";
 import { setAppState, suspendApp } from "@test/support/app-state";
 import { buildTextAnchor } from "@test/support/builders";
@@ -15,8 +18,6 @@ import {
 import { launchApp, renderApp } from "@test/support/render-app";
 import { readTable } from "@test/support/stored-data";
 import { flushUpdates } from "@test/support/timers";
-import { act, screen } from "@testing-library/react-native";
-import { AccessibilityInfo, BackHandler, Platform } from "react-native";
 
 const PIN = "2580";
 const LOCK_TITLE = "Enter your PIN";

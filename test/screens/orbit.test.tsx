@@ -1,3 +1,8 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter } from "react-native";
+import { State } from "react-native-gesture-handler";
+import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+
 import type { RecordSet } from "@/lib/database/tables";
 import { MINUTE_MS } from "@/lib/time/durations";
 import type { Orbit } from "@/types/orbit";
@@ -14,10 +19,6 @@ import {
 import { renderApp } from "@test/support/render-app";
 import { readTable } from "@test/support/stored-data";
 import { advanceTime, flushUpdates } from "@test/support/timers";
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { DeviceEventEmitter } from "react-native";
-import { State } from "react-native-gesture-handler";
-import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 async function renderFilledForm(options?: TestServiceOptions): Promise<TestServices> {
   const services = await renderApp("/orbit", options);
@@ -104,13 +105,14 @@ describe("sealing without biometrics", () => {
     expect(await readTable(services, "orbits")).toEqual([]);
   });
 
-  it("saves through the screen-reader action", async () => {
-    fireEvent(getControl("button", "Press and hold to seal"), "accessibilityAction", {
-      nativeEvent: { actionName: "activate" },
-    });
-    await flushUpdates();
-    expect(await readTable(services, "orbits")).toMatchObject([{ sealMethod: "hold" }]);
-  });
+  it.each(["accessibilityAction", "accessibilityTap"])(
+    "saves on the screen-reader event %s",
+    async (eventName) => {
+      fireEvent(getControl("button", "Press and hold to seal"), eventName);
+      await flushUpdates();
+      expect(await readTable(services, "orbits")).toMatchObject([{ sealMethod: "hold" }]);
+    },
+  );
 });
 
 describe("an orbit's detail", () => {

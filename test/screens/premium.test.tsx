@@ -1,3 +1,5 @@
+import { screen } from "@testing-library/react-native";
+
 import { insertRecordSet } from "@/lib/database/write-records";
 import { SLOW_PRICE_MS, SLOW_PURCHASE_MS } from "@dev/fakes/billing";
 import { suspendApp } from "@test/support/app-state";
@@ -17,7 +19,6 @@ import { HOME_TITLE, PAYWALL_TITLE } from "@test/support/expected-text";
 import { doubleTapButton, getControl, pressButtons, typeText } from "@test/support/interactions";
 import { launchApp, renderApp } from "@test/support/render-app";
 import { advanceTime } from "@test/support/timers";
-import { screen } from "@testing-library/react-native";
 
 const BUY = "Buy for $14.99";
 const FREE_USAGE = /free anchors used/;

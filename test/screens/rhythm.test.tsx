@@ -1,3 +1,5 @@
+import { screen } from "@testing-library/react-native";
+
 import { getReflectionPrompt } from "@/lib/rhythm/get-reflection-prompt";
 import { MINUTE_MS } from "@/lib/time/durations";
 import { suspendApp } from "@test/support/app-state";
@@ -17,7 +19,6 @@ import {
 import { launchApp, renderApp } from "@test/support/render-app";
 import { readTable } from "@test/support/stored-data";
 import { advanceTime } from "@test/support/timers";
-import { screen } from "@testing-library/react-native";
 
 function typeNote(date: string, note: string): Promise<void> {
   return typeText(getReflectionPrompt(date), note);

@@ -1,9 +1,10 @@
+import { screen } from "@testing-library/react-native";
+
 import { buildList, buildScript } from "@test/support/builders";
 import { PAYWALL_TITLE } from "@test/support/expected-text";
 import { doubleTapButton, pressButtons, pressControl, typeText } from "@test/support/interactions";
 import { renderApp } from "@test/support/render-app";
 import { readTable } from "@test/support/stored-data";
-import { screen } from "@testing-library/react-native";
 
 const LOCKED_BODY = /so many messages in a row/;
 

@@ -1,4 +1,5 @@
-import type { Notifications } from "@/types/services/notifications";
+import { act, screen } from "@testing-library/react-native";
+
 import { suspendApp } from "@test/support/app-state";
 import { buildExportText, buildMoodEntry, buildOrbit } from "@test/support/builders";
 import type { TestServices } from "@test/support/create-test-services";
@@ -13,7 +14,6 @@ import {
 import { launchApp, renderApp } from "@test/support/render-app";
 import { insertUnreadableRow, readTable } from "@test/support/stored-data";
 import { flushUpdates } from "@test/support/timers";
-import { act, screen } from "@testing-library/react-native";
 
 const PERMISSION_HINT = /Notifications are off/;
 
@@ -138,6 +138,12 @@ describe("import", () => {
     expect(
       screen.getByText(/Record 2 under “Check-ins” has a missing or invalid “mood”/),
     ).toBeOnTheScreen();
+  });
+
+  it("deletes its copy of the file when the screen closes", async () => {
+    const { transferFiles } = await chooseFile(buildExportText());
+    await pressButtons("Back");
+    expect(transferFiles.deleteImportFile).toHaveBeenCalledTimes(1);
   });
 
   it("shows no error when the picker is cancelled", async () => {

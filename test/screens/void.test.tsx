@@ -1,3 +1,6 @@
+import { screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
+
 import { suspendApp } from "@test/support/app-state";
 import type { TestServices } from "@test/support/create-test-services";
 import { STORAGE_FULL_MESSAGE, VOID_INPUT_LABEL } from "@test/support/expected-text";
@@ -10,8 +13,6 @@ import {
 } from "@test/support/interactions";
 import { renderApp } from "@test/support/render-app";
 import { advanceTime } from "@test/support/timers";
-import { screen } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
 
 async function renderWithText(text = "come back"): Promise<TestServices> {
   const services = await renderApp("/void");

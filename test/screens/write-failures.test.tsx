@@ -1,4 +1,5 @@
-import { runWithEachWriteFailing } from "@test/support/write-faults";
+import { screen } from "@testing-library/react-native";
+
 import { getReflectionPrompt } from "@/lib/rhythm/get-reflection-prompt";
 import { readSettings } from "@/lib/settings/settings";
 import {
@@ -19,7 +20,7 @@ import {
 } from "@test/support/interactions";
 import { renderApp } from "@test/support/render-app";
 import { readUserData } from "@test/support/stored-data";
-import { screen } from "@testing-library/react-native";
+import { runWithEachWriteFailing } from "@test/support/write-faults";
 
 const DRAFT_TEXT = "Words worth keeping";
 

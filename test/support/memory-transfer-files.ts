@@ -39,6 +39,7 @@ export function createMemoryTransferFiles(onWrite: () => void): MemoryTransferFi
       Promise.resolve(
         transferFiles.pickedText === null ? null : createImportFile(transferFiles.pickedText),
       ),
+    deleteImportFile: jest.fn(() => Promise.resolve()),
     deleteTemporaryFiles: () => runAsPromise(() => temporaryFiles.clear()),
   };
   return transferFiles;

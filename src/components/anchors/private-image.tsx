@@ -40,6 +40,7 @@ export function PrivateImage({
     <Image
       source={{ uri }}
       recyclingKey={uri}
+      accessible
       accessibilityLabel={label}
       contentFit={contentFit}
       allowDownscaling={!isFullResolution}

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { View, type ViewStyle } from "react-native";
 
 import { StatusScreen } from "@/components/app/status-screen";
 import { LockScreen } from "@/components/lock/lock-screen";
@@ -7,6 +7,15 @@ import { useCaptureProtection } from "@/hooks/use-capture-protection";
 import { ContentHiddenContext } from "@/hooks/use-is-screen-visible";
 import { useIsLockEnabled } from "@/hooks/use-lock";
 import { useLockStore } from "@/store/lock-store";
+
+// Not display "none": iOS would report the deleted native screens as dismissed, and a list would
+// measure its rows at height 0 and render all of them.
+const HIDDEN_STYLE: ViewStyle = {
+  position: "absolute",
+  inset: 0,
+  opacity: 0,
+  pointerEvents: "none",
+};
 
 /** Mounts `children` at the first unlock. Later locks only hide them, so that drafts survive. */
 export function LockGate({ children }: { children: ReactNode }): ReactNode {
@@ -27,7 +36,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
       <View
         aria-hidden={isHidden}
         collapsable={false}
-        style={{ flex: 1, display: isHidden ? "none" : "flex" }}
+        style={[{ flex: 1 }, isHidden && HIDDEN_STYLE]}
       >
         <ContentHiddenContext value={isHidden}>{wasUnlocked && children}</ContentHiddenContext>
       </View>

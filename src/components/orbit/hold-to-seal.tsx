@@ -56,6 +56,7 @@ export function HoldToSeal({ onSeal }: HoldToSealProps): ReactNode {
           aria-label={orbitText.seal.hold}
           accessibilityActions={[{ name: "activate", label: orbitText.seal.action }]}
           onAccessibilityAction={onSeal}
+          onAccessibilityTap={onSeal}
           collapsable={false}
           className="mb-3"
         >

@@ -1,8 +1,7 @@
-import { useContext, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { Keyboard, View } from "react-native";
 
 import { ListRow } from "@/components/ui/list-row";
-import { ContentHiddenContext } from "@/hooks/use-is-screen-visible";
 import { useServices } from "@/hooks/use-services";
 import type { DateTimePickerProps } from "@/types/services/date-time-picker";
 
@@ -14,7 +13,6 @@ interface DateTimeRowProps extends Omit<DateTimePickerProps, "onClose"> {
 export function DateTimeRow({ valueText, ...pickerProps }: DateTimeRowProps): ReactNode {
   const { DateTimePicker } = useServices();
   const [isOpen, setIsOpen] = useState(false);
-  const isContentHidden = useContext(ContentHiddenContext);
 
   function togglePicker(): void {
     Keyboard.dismiss();
@@ -30,9 +28,7 @@ export function DateTimeRow({ valueText, ...pickerProps }: DateTimeRowProps): Re
         isExpanded={isOpen}
         onPress={togglePicker}
       />
-      {isOpen && !isContentHidden && (
-        <DateTimePicker {...pickerProps} onClose={() => setIsOpen(false)} />
-      )}
+      {isOpen && <DateTimePicker {...pickerProps} onClose={() => setIsOpen(false)} />}
     </View>
   );
 }

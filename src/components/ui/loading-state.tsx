@@ -19,7 +19,11 @@ export function LoadingState(): ReactNode {
           animationFillMode: "backwards",
         }}
       >
-        <ActivityIndicator aria-label={commonText.loading} color={colors.accent} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel={commonText.loading}
+          color={colors.accent}
+        />
       </Animated.View>
     </View>
   );

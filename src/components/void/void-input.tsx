@@ -30,7 +30,8 @@ export function VoidInput(inputProps: VoidInputProps): ReactNode {
         importantForAutofill="no"
         spellCheck={false}
         textContentType="none"
-        className="flex-1 px-5 pb-1 pt-5 font-serif text-quote text-strong"
+        // Without h-0, a native input grows with its text and pushes Release off the screen.
+        className="h-0 grow px-5 pb-1 pt-5 font-serif text-quote text-strong"
       />
       <AppText variant="caption" className="px-5 pb-3.5 text-right">
         {commonText.formatCharacterCount(inputProps.value.length, VOID_TEXT_MAX_LENGTH)}

@@ -1,3 +1,5 @@
+import * as fc from "fast-check";
+
 import { getRecordById } from "@/lib/database/read-records";
 import { tables } from "@/lib/database/tables";
 import {
@@ -20,7 +22,6 @@ import {
 } from "@test/support/builders";
 import { createTestServices, type TestServices } from "@test/support/create-test-services";
 import { readTable } from "@test/support/stored-data";
-import * as fc from "fast-check";
 
 const FREE_TIER = { isPremium: false };
 const NEW_ORBIT: NewOrbit = {

@@ -1,6 +1,8 @@
 import { JSONParser, TokenType } from "@streamparser/json";
 
 const MAX_NESTING_DEPTH = 64;
+// Unbuffered, the parser decodes a string in pieces and drops each U+FEFF as a byte order mark.
+const STRING_BUFFER_BYTES = 64 * 1024;
 
 export interface ExportVisitor {
   /** Called for each top-level property. For an array or an object, `value` is "[" or "{". */
@@ -11,7 +13,11 @@ export interface ExportVisitor {
 
 /** Returns a streaming parser that holds one item in memory at a time. */
 export function createExportParser({ onProperty, onItem }: ExportVisitor): JSONParser {
-  const parser = new JSONParser({ paths: ["$.*.*"], keepStack: false });
+  const parser = new JSONParser({
+    paths: ["$.*.*"],
+    keepStack: false,
+    stringBufferSize: STRING_BUFFER_BYTES,
+  });
   parser.onValue = ({ stack, key, value }) => onItem(stack[1]?.key, key, value);
 
   // Top-level properties are read from tokens, because the path "$.*" would retain whole arrays.

@@ -1,3 +1,7 @@
+import { randomUUID } from "node:crypto";
+
+import * as fc from "fast-check";
+
 import { insertRecordSet } from "@/lib/database/write-records";
 import { deleteAllData } from "@/lib/settings/delete-all-data";
 import { addCalendarDays } from "@/lib/time/calendar-date";
@@ -14,8 +18,6 @@ import {
 import { createTestServices, type TestServices } from "@test/support/create-test-services";
 import { readUserData } from "@test/support/stored-data";
 import { exportToText, importFromText } from "@test/support/transfer";
-import { randomUUID } from "node:crypto";
-import * as fc from "fast-check";
 
 const SPECIAL_FRAGMENTS = [
   "👩‍❤️‍👨",
@@ -31,18 +33,18 @@ const SPECIAL_FRAGMENTS = [
   "\u200F",
   "]}",
   "\uFEFF",
-  "\uD83D",
-  "\uDE00",
 ];
 
-const textArbitrary = fc.string({
-  unit: fc.oneof(
-    fc.constantFrom(...SPECIAL_FRAGMENTS),
-    fc.string({ unit: "binary", minLength: 1, maxLength: 1 }),
-  ),
-  minLength: 1,
-  maxLength: 3,
-});
+const fragmentArbitrary = fc.oneof(
+  fc.constantFrom(...SPECIAL_FRAGMENTS),
+  fc.string({ unit: "binary", minLength: 1, maxLength: 1 }),
+);
+
+// Like stored text, it is trimmed, and a length limit can have cut its last surrogate pair in half.
+const textArbitrary = fc
+  .tuple(fc.string({ unit: fragmentArbitrary, maxLength: 6 }), fc.constantFrom("", "\uD83D"))
+  .map((parts) => parts.join("").slice(0, 24).trim())
+  .filter((text) => text !== "");
 
 const contentArbitrary = fc.array(
   fc.record({

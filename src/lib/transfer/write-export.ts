@@ -22,6 +22,17 @@ import type { SqlReader } from "@/types/services/database";
 import type { ImageStore } from "@/types/services/image-store";
 import type { ExportFile } from "@/types/services/transfer-files";
 
+export type ExportServices = Pick<
+  Services,
+  | "clock"
+  | "database"
+  | "disk"
+  | "imageStore"
+  | "localization"
+  | "settingsStorage"
+  | "transferFiles"
+>;
+
 export interface ExportResult {
   file: ExportFile;
   recordCount: number;
@@ -70,7 +81,7 @@ async function appendImages(
 
 /** Writes the export to a temporary file, which replaces any earlier one. */
 export async function writeExport(
-  services: Services,
+  services: ExportServices,
   onProgress: ProgressListener,
 ): Promise<ExportResult> {
   const { clock, database, disk, imageStore, localization, settingsStorage, transferFiles } =
