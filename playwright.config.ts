@@ -1,6 +1,6 @@
 import { defineConfig } from "@playwright/test";
 
-import { findChromiumPath } from "@test/browser/support/find-chromium-path";
+import { findChromiumPath } from "./test/browser/support/find-chromium-path";
 
 const PREVIEW_PORT = 8099;
 

@@ -1,3 +1,5 @@
+import { screen } from "@testing-library/react-native";
+
 import { decliningScripts } from "@/i18n/en/built-in-scripts/declining";
 import { createEmptyRecordSet } from "@/lib/database/tables";
 import { DAY_MS, MINUTE_MS } from "@/lib/time/durations";
@@ -19,7 +21,6 @@ import {
 import { renderApp } from "@test/support/render-app";
 import { dumpStorage, readAllTables, readTable } from "@test/support/stored-data";
 import { advanceTime } from "@test/support/timers";
-import { screen } from "@testing-library/react-native";
 
 const VOID_MESSAGE = "I still think about the night at the lake, do you?";
 
