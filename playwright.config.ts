@@ -19,7 +19,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromiumPath() },
   },
   webServer: {
-    command: `sirv dev/dist --single --etag --quiet --port ${PREVIEW_PORT}`,
+    command: `npm run serve:preview -- --port ${PREVIEW_PORT}`,
     port: PREVIEW_PORT,
   },
   projects: [

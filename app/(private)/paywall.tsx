@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { BenefitList } from "@/components/premium/benefit-list";
+import { FittedSphere } from "@/components/premium/fitted-sphere";
 import { PurchaseControls } from "@/components/premium/purchase-controls";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { NotFoundScreen } from "@/components/ui/not-found-screen";
-import { FittedSphere } from "@/components/premium/fitted-sphere";
 import { ScreenFooter } from "@/components/ui/screen-footer";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { StackScreen } from "@/components/ui/stack-screen";

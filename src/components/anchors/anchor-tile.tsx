@@ -7,24 +7,26 @@ import { PrivateImage } from "@/components/anchors/private-image";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { useDateFormatter } from "@/hooks/use-date-formatter";
+import { useIsCompactWidth } from "@/hooks/use-is-compact-width";
 import { useServices } from "@/hooks/use-services";
 import { anchorsText } from "@/i18n/en/anchors";
 import type { Anchor } from "@/types/anchors";
 
 export const AnchorTile = memo(function AnchorTile({ anchor }: { anchor: Anchor }): ReactNode {
   const { imageStore } = useServices();
+  const isCompact = useIsCompactWidth();
   const { formatDay } = useDateFormatter();
   const { id, imagePath, text, caption, createdAt } = anchor;
 
   return (
     <Card
-      className="m-1.5 min-h-[208px] grow"
+      className={`m-1.5 grow ${isCompact ? "min-h-[176px]" : "min-h-[208px]"}`}
       gradient={imagePath === null ? getAnchorGradient(anchor) : undefined}
       onPress={() => router.navigate(`/anchors/${id}`)}
     >
       {imagePath === null ? (
         <View className="grow px-4 pt-3.5">
-          <AppText variant="note" numberOfLines={5}>
+          <AppText variant={isCompact ? "excerpt" : "note"} color="strong" numberOfLines={5}>
             {text}
           </AppText>
         </View>

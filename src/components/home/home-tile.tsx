@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
+import { useIsCompactWidth } from "@/hooks/use-is-compact-width";
 
 interface HomeTileProps {
   caption: string;
@@ -12,10 +13,14 @@ interface HomeTileProps {
 }
 
 export function HomeTile({ caption, value, graphic, onPress }: HomeTileProps): ReactNode {
+  const isCompact = useIsCompactWidth();
   return (
-    <Card className="min-h-[104px] flex-1 justify-between gap-2 p-4" onPress={onPress}>
+    <Card
+      className={`min-h-[104px] flex-1 justify-between gap-2 py-4 ${isCompact ? "px-3" : "px-4"}`}
+      onPress={onPress}
+    >
       <View className="min-h-9 flex-row items-center justify-between">
-        <AppText variant="caption" className="-mr-2 shrink">
+        <AppText variant="caption" className="shrink">
           {caption}
         </AppText>
         {graphic}

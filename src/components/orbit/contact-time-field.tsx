@@ -8,7 +8,7 @@ import { useServices } from "@/hooks/use-services";
 import { orbitText } from "@/i18n/en/orbit";
 import { findContactTimeError, type ContactTimeError } from "@/lib/orbit/contact-time";
 
-export interface ContactTimeValue {
+interface ContactTimeValue {
   /** Null until the user picks a time, and then the moment of saving applies. */
   time: Date | null;
   error: ContactTimeError | null;
@@ -46,6 +46,7 @@ export function ContactTimeField({
 
   return (
     <View className="gap-2">
+      {error && <Notice tone="error" message={orbitText.contactTimeErrors[error]} />}
       <View className="rounded-control border border-accent/20 bg-card/85 px-4">
         <DateTimeRow
           mode="datetime"
@@ -65,7 +66,6 @@ export function ContactTimeField({
           onChange={changeTime}
         />
       </View>
-      {error && <Notice tone="error" message={orbitText.contactTimeErrors[error]} />}
     </View>
   );
 }

@@ -11,6 +11,7 @@ import { ScreenFooter } from "@/components/ui/screen-footer";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { StackScreen } from "@/components/ui/stack-screen";
 import { openCrisisHelp, openPaywall } from "@/hooks/navigation";
+import { useIsCompactWidth } from "@/hooks/use-is-compact-width";
 import { crisisText } from "@/i18n/en/crisis";
 import { premiumText } from "@/i18n/en/premium";
 import { scriptsText } from "@/i18n/en/scripts";
@@ -18,6 +19,7 @@ import { needsSafetyNote, type LibraryScript } from "@/lib/scripts/script-librar
 
 export function ScriptDetail({ script }: { script: LibraryScript }): ReactNode {
   const { id, source, category, title, note, body } = script;
+  const isCompact = useIsCompactWidth();
   const isLocked = body === null;
 
   return (
@@ -32,7 +34,7 @@ export function ScriptDetail({ script }: { script: LibraryScript }): ReactNode {
           </Card>
         ) : (
           <Card gradient="violetCard" className="p-5">
-            <AppText variant="quote">{body}</AppText>
+            <AppText variant={isCompact ? "note" : "quote"}>{body}</AppText>
           </Card>
         )}
         {/* A locked script omits the note, because crisis text must not appear beside an upsell. */}

@@ -34,7 +34,8 @@ export function VoidInput(inputProps: VoidInputProps): ReactNode {
         className="h-0 grow px-5 pb-1 pt-5 font-serif text-quote text-strong"
       />
       <AppText variant="caption" className="px-5 pb-3.5 text-right">
-        {commonText.formatCharacterCount(inputProps.value.length, VOID_TEXT_MAX_LENGTH)}
+        {inputProps.value !== "" &&
+          commonText.formatCharacterCount(inputProps.value.length, VOID_TEXT_MAX_LENGTH)}
       </AppText>
     </>
   );

@@ -14,7 +14,7 @@ export const lockText = {
   wrongPin: "That's not the PIN.",
   deleteDigit: "Delete last digit",
   forgotPin: "Forgot PIN?",
-  forgotHeading: "A forgotten PIN can only be cleared by deleting all data",
+  forgotHeading: "The only way back in is to delete all data",
   pinSaved: "App lock is on",
   lockRemoved: "App lock is off",
   tooManyTries: "Too many tries.",

@@ -13,7 +13,7 @@ function serializeRecord<Item extends StoredRecord>(table: Table<Item>, record: 
   return JSON.stringify(table.schema.parse(record));
 }
 
-export async function insertRecords<Item extends StoredRecord>(
+async function insertRecords<Item extends StoredRecord>(
   transaction: SqlConnection,
   table: Table<Item>,
   records: readonly Item[],

@@ -12,7 +12,7 @@ export interface VisibleDates {
   currentDate: CalendarDate;
 }
 
-export type DateAccess = "open" | "locked" | "future";
+type DateAccess = "open" | "locked" | "future";
 
 export function getVisibleDates(currentDate: CalendarDate, { isPremium }: Tier): VisibleDates {
   return {

@@ -7,7 +7,7 @@ import type { SqlReader } from "@/types/services/database";
 
 const TAG_SUGGESTION_ENTRY_COUNT = 90;
 
-export interface DateRange {
+interface DateRange {
   firstDate: CalendarDate;
   lastDate: CalendarDate;
 }

@@ -7,7 +7,7 @@ import { parseISO } from "date-fns/parseISO";
 
 import type { CalendarDate } from "@/types/fields";
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 
 function toCalendarDate(date: Date): CalendarDate {
   return formatISO(date, { representation: "date" });

@@ -33,7 +33,8 @@ it("formats a calendar date in the locale's order, unshifted by the time zone", 
 
 it.each([
   ["2027-01-01T08:00:00Z", "Jan 1"],
-  ["2027-01-01T06:00:00Z", "Dec 31, 2026"],
+  ["2027-01-01T06:00:00Z", "Dec 31"],
+  ["2026-03-01T12:00:00Z", "Mar 1, 2026"],
 ])("formats the local day of %s as %s", (timestamp, expectedText) => {
   expect(createFormatter({}).formatDay(timestamp)).toBe(expectedText);
 });

@@ -1,8 +1,10 @@
-import { HOUR_MS } from "@/lib/time/durations";
+import { DAY_MS, HOUR_MS } from "@/lib/time/durations";
 import { getDateTimeFormat } from "@/lib/time/get-date-time-format";
 import { convertTimeOfDayToUtcDate } from "@/lib/time/time-of-day";
 import type { CalendarDate } from "@/types/fields";
 import type { Clock, LocalePreferences } from "@/types/services/system";
+
+const RECENT_DURATION_MS = 180 * DAY_MS;
 
 // The comments give the output for en-US.
 const DATE_STYLES = {
@@ -15,7 +17,6 @@ const DATE_STYLES = {
   month: { month: "long" }, // January
   shortMonth: { month: "short" }, // Jan
   monthYear: { month: "long", year: "numeric" }, // January 2027
-  year: { year: "numeric" }, // 2027
   hour: { hour: "numeric" }, // 9 PM
   time: { hour: "numeric", minute: "2-digit" }, // 9:30 PM
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
@@ -25,7 +26,7 @@ type DateStyle = keyof typeof DATE_STYLES;
 export interface DateFormatter {
   /** Formats a Date or an ISO timestamp in the device's time zone. */
   formatInstant: (instant: Date | string, style: DateStyle) => string;
-  /** Formats the day of an ISO timestamp as "Jan 5", with the year unless it is the current one. */
+  /** Formats the day of an ISO timestamp as "Jan 5", with the year unless it is recent. */
   formatDay: (timestamp: string) => string;
   formatCalendarDate: (date: CalendarDate, style: DateStyle) => string;
   /** `weekdayIndex` is 0 for Sunday. */
@@ -62,9 +63,9 @@ export function createDateFormatter(preferences: LocalePreferences, clock: Clock
   return {
     formatInstant,
     formatDay: (timestamp) => {
-      const isCurrentYear =
-        formatInstant(timestamp, "year") === formatInstant(clock.getCurrentTime(), "year");
-      return formatInstant(timestamp, isCurrentYear ? "monthDay" : "monthDayYear");
+      const isRecent =
+        Math.abs(clock.getCurrentTime().getTime() - Date.parse(timestamp)) < RECENT_DURATION_MS;
+      return formatInstant(timestamp, isRecent ? "monthDay" : "monthDayYear");
     },
     formatCalendarDate: (date, style) => formatInZone(`${date}T00:00:00Z`, style, "UTC"),
     // 2023-01-01 was a Sunday.
