@@ -19,9 +19,7 @@ export const anchorSchema = z
     caption: createOptionalTextSchema(ANCHOR_CAPTION_MAX_LENGTH),
     createdAt: timestampSchema,
   })
-  .refine(
-    (anchor) => Boolean(anchor.kind === "image" ? anchor.imagePath : anchor.text),
-    'kind "image" requires imagePath, and kind "text" requires text',
-  );
+  .refine((anchor) => anchor.kind !== "image" || anchor.imagePath, { path: ["imagePath"] })
+  .refine((anchor) => anchor.kind !== "text" || anchor.text, { path: ["text"] });
 
 export type Anchor = z.infer<typeof anchorSchema>;

@@ -2,8 +2,10 @@ import { z } from "zod";
 
 export const idSchema = z.guid();
 
-/** A UTC instant, as `Date.prototype.toISOString` writes it. */
-export const timestampSchema = z.iso.datetime();
+/** An ISO 8601 instant. It is normalized to UTC, so that timestamps sort correctly as text. */
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .transform((timestamp) => new Date(timestamp).toISOString());
 
 /** A local `YYYY-MM-DD` date. */
 export const calendarDateSchema = z.iso.date();

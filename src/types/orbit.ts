@@ -24,10 +24,9 @@ export const orbitAttemptSchema = z
     endAt: timestampSchema,
     reason: z.enum(["broke", "ended"]),
   })
-  .refine(
-    (attempt) => Date.parse(attempt.endAt) >= Date.parse(attempt.startAt),
-    "endAt must not precede startAt",
-  );
+  .refine((attempt) => Date.parse(attempt.endAt) >= Date.parse(attempt.startAt), {
+    path: ["endAt"],
+  });
 
 export type Orbit = z.infer<typeof orbitSchema>;
 export type OrbitAttempt = z.infer<typeof orbitAttemptSchema>;

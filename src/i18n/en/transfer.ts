@@ -16,10 +16,11 @@ const sections: Record<ExportSection, string> = {
 const FILE_REFUSALS = {
   too_large:
     "This file is larger than the free space on your phone. Free up some space and try again.",
-  truncated: "This file is cut off. It may not have finished downloading or copying.",
+  truncated: "This file is empty or cut off. It may not have finished downloading or copying.",
   malformed: "This file isn't valid JSON text (UTF-8). It may be damaged, or another kind of file.",
   oversized_record: "This file has an item larger than 64 MB, which an Evenfall export never does.",
   foreign: "This file isn't an Evenfall export.",
+  invalid_version: "This file has a missing or invalid “formatVersion”.",
   newer_version: "This file was made by a newer version of Evenfall. Update the app and try again.",
 };
 

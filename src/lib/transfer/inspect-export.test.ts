@@ -16,6 +16,7 @@ async function inspectContent(content: string | Buffer): Promise<Inspection> {
 }
 
 it.each([
+  ["timestamps with an offset", cleanText.replaceAll(`Z"`, `+00:00"`)],
   ["a BOM", `\uFEFF${cleanText}`],
   ["indentation and CRLF", `${JSON.stringify(cleanValue, null, "\t")}\n`.replaceAll("\n", "\r\n")],
   ["reversed key order", JSON.stringify(Object.fromEntries(Object.entries(cleanValue).reverse()))],
@@ -42,6 +43,16 @@ it.each([
   ["UTF-16", Buffer.from(`\uFEFF${cleanText}`, "utf16le"), { cause: "malformed" }],
   ["Latin-1", Buffer.from(cleanText, "latin1"), { cause: "malformed" }],
   ["unbounded nesting", "[".repeat(100_000), { cause: "malformed" }],
+  [
+    "a formatVersion that is text",
+    buildExportText({ formatVersion: "1" }),
+    { cause: "invalid_version" },
+  ],
+  [
+    "a text anchor without text",
+    buildExportText({ anchors: [{ ...anchor, text: null }] }),
+    { field: "text" },
+  ],
   ["a JSON array", "[1, 2]", { cause: "foreign" }],
   [
     "another app's JSON with an anchors key",

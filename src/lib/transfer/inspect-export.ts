@@ -36,12 +36,11 @@ function isExportSection(name: unknown): name is ExportSection {
 
 function findHeaderRefusal(properties: Map<unknown, unknown>): ImportRefusal | null {
   const formatVersion = properties.get("formatVersion");
-  if (
-    properties.get("app") !== EXPORT_APP_NAME ||
-    typeof formatVersion !== "number" ||
-    formatVersion < 1
-  ) {
+  if (properties.get("app") !== EXPORT_APP_NAME) {
     return { cause: "foreign" };
+  }
+  if (typeof formatVersion !== "number" || formatVersion < 1) {
+    return { cause: "invalid_version" };
   }
   if (formatVersion > EXPORT_FORMAT_VERSION) {
     return { cause: "newer_version" };

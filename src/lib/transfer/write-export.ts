@@ -71,7 +71,10 @@ async function appendImages(
   for (const [index, fileName] of fileNames.entries()) {
     const base64 = await imageStore.readBase64(fileName);
     if (base64 !== null) {
-      await file.appendText((imageCount > 0 ? "," : "") + JSON.stringify({ fileName, base64 }));
+      // Neither value needs escaping, and writing base64 on its own avoids copying it.
+      await file.appendText(`${imageCount > 0 ? "," : ""}{"fileName":"${fileName}","base64":"`);
+      await file.appendText(base64);
+      await file.appendText(`"}`);
       imageCount += 1;
     }
     await reportProgress(onProgress, (index + 1) / fileNames.length);
