@@ -24,6 +24,7 @@ function createProject(displayName, preset, options) {
 function createPlatformProject(platform) {
   return createProject(platform, `jest-expo/${platform}`, {
     testMatch: ["<rootDir>/test/**/*.test.tsx", "<rootDir>/src/services/**/*.test.{ts,tsx}"],
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: [
       "<rootDir>/test/support/setup-tests.ts",
       "<rootDir>/test/support/setup-native-views.ts",

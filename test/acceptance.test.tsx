@@ -115,7 +115,7 @@ describe("4. releasing 50 characters in the Void", () => {
 });
 
 describe("5. sealing an orbit with biometrics", () => {
-  it("saves nothing when the prompt is cancelled", async () => {
+  it("saves nothing when the prompt is canceled", async () => {
     const services = await renderApp("/orbit", { biometrics: "cancel" });
     await sealOrbit();
     expect(await readTable(services, "orbits")).toEqual([]);

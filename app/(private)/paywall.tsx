@@ -10,15 +10,15 @@ import { NotFoundScreen } from "@/components/ui/not-found-screen";
 import { ScreenFooter } from "@/components/ui/screen-footer";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { StackScreen } from "@/components/ui/stack-screen";
-import { closeScreen } from "@/hooks/navigation";
 import { useStoreRequest } from "@/hooks/use-billing";
-import { useCloseScreenWhen } from "@/hooks/use-close-screen-when";
+import { useCloseScreen, useCloseScreenWhen } from "@/hooks/use-close-screen";
 import { useIsPremium } from "@/hooks/use-premium";
 import { useRouteParam } from "@/hooks/use-route-param";
 import { premiumText } from "@/i18n/en/premium";
 import { paywallReasonSchema } from "@/types/premium";
 
 export default function PaywallScreen(): ReactNode {
+  const closeScreen = useCloseScreen();
   const reason = useRouteParam("reason", paywallReasonSchema.optional());
   const isPremium = useIsPremium();
   const storeRequest = useStoreRequest();

@@ -46,7 +46,7 @@ export function createFakeBilling(
 
   const overridesByMode: Record<LaunchOption<"billing">, Partial<Billing>> = {
     success: {},
-    cancel: { buy: () => Promise.resolve({ status: "cancelled" }) },
+    cancel: { buy: () => Promise.resolve({ status: "canceled" }) },
     fail: { buy: () => Promise.resolve({ status: "refused" }) },
     pending: { buy: () => Promise.resolve({ status: "pending" }) },
     slow: {

@@ -1,4 +1,4 @@
-// Every colour literal in the app. tailwind.config.js turns these tokens into class names.
+// Every color literal in the app. tailwind.config.js turns these tokens into class names.
 
 export const colors = {
   transparent: "transparent",

@@ -18,21 +18,3 @@ export function openCrisisHelp(): void {
 export function openPaywall(reason?: PaywallReason): void {
   router.navigate({ pathname: "/paywall", params: reason && { reason } });
 }
-
-/** Returns to the previous screen, or to Home when a link opened the current screen. */
-export function closeScreen(): void {
-  if (router.canGoBack()) {
-    router.back();
-  } else {
-    router.replace("/");
-  }
-}
-
-/** Closes any pushed screens and shows the tab at `href`. */
-export function returnToTab(href: "/" | "/rhythm"): void {
-  if (router.canDismiss()) {
-    router.dismissTo(href);
-  } else {
-    router.navigate(href);
-  }
-}

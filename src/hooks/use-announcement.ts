@@ -1,15 +1,15 @@
-import { useContext, useEffect } from "react";
+import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 
-import { ContentHiddenContext } from "@/hooks/use-is-screen-visible";
+import { useIsScreenVisible } from "@/hooks/use-is-screen-visible";
 
-/** Has the screen reader speak `message` on mount and on each change. Null announces nothing. */
+/** Has the screen reader speak `message` while the screen is visible. Null announces nothing. */
 export function useAnnouncement(message: string | null): void {
-  const isContentHidden = useContext(ContentHiddenContext);
+  const isVisible = useIsScreenVisible();
 
   useEffect(() => {
-    if (message !== null && !isContentHidden) {
+    if (message !== null && isVisible) {
       AccessibilityInfo.announceForAccessibility(message);
     }
-  }, [message, isContentHidden]);
+  }, [message, isVisible]);
 }

@@ -1,4 +1,6 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { usePathname } from "expo-router";
+import { useEffect } from "react";
 
 import { queryKeys } from "@/hooks/query-keys";
 import { useAction, type Action } from "@/hooks/use-action";
@@ -16,6 +18,11 @@ export function useIsLockEnabled(): boolean {
 
 export function useLockOnBackground(): void {
   const { clock } = useServices();
+  const pathname = usePathname();
+
+  // A store request can outlast its dialog. Once the user navigates, no dialog is in front.
+  useEffect(() => dispatchLockEvent({ type: "dialogClosed" }), [pathname]);
+
   useAppStateListener((status) => {
     const timeMs = clock.getCurrentTime().getTime();
     if (status === "background") {

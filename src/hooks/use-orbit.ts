@@ -20,7 +20,6 @@ import {
 import { findLongestRunningOrbit, listOrbitAttempts, listOrbits } from "@/lib/orbit/orbit-queries";
 import { calculateElapsedMs } from "@/lib/orbit/orbit-time";
 import { floorDuration, SECOND_MS } from "@/lib/time/durations";
-import { runWithSystemDialog } from "@/store/lock-store";
 import type { Orbit, OrbitAttempt } from "@/types/orbit";
 import type { BiometricResult } from "@/types/services/biometrics";
 
@@ -56,7 +55,7 @@ export function useElapsedMs(orbit: Orbit, resolutionMs: number): number {
 export function useBiometricSeal(): Action<void, BiometricResult> {
   const { biometrics } = useServices();
   const prompt = { promptMessage: orbitText.seal.prompt, cancelLabel: commonText.cancel };
-  return useAction(() => runWithSystemDialog(() => biometrics.authenticate(prompt)));
+  return useAction(() => biometrics.authenticate(prompt));
 }
 
 export function useCreateOrbit(): LimitedAction<NewOrbit> {

@@ -42,7 +42,7 @@ export function usePagedRecords<Item>(
 
   function loadNextPage(): void {
     if (hasNextPage) {
-      // Cancelling a refetch would keep the stale pages that it is about to replace.
+      // Canceling a refetch would keep the stale pages that it is about to replace.
       void fetchNextPage({ cancelRefetch: false });
     }
   }

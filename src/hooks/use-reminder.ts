@@ -1,9 +1,15 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { useNavigation } from "expo-router";
+import { CommonActions } from "expo-router/react-navigation";
 import { useEffect } from "react";
 
-import { returnToTab } from "@/hooks/navigation";
 import { queryKeys } from "@/hooks/query-keys";
-import { useAction, type Action } from "@/hooks/use-action";
 import { useForegroundEffect } from "@/hooks/use-app-state";
 import { useServices } from "@/hooks/use-services";
 import { ignoreError } from "@/lib/errors/ignore-error";
@@ -19,21 +25,24 @@ export function useHasNotificationPermission(): UseQueryResult<boolean> {
   });
 }
 
-export function useSetReminder(): Action<string | null, "saved" | "denied"> {
+/** Not useAction, which would drop a change that the iOS spinner reports during a save. */
+export function useSetReminder(): UseMutationResult<"saved" | "denied", Error, string | null> {
   const services = useServices();
-  return useAction(
-    async (reminderTime: string | null) => {
-      if (
-        reminderTime !== null &&
-        !(await runWithSystemDialog(services.notifications.requestPermission))
-      ) {
-        return "denied";
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (reminderTime: string | null) => {
+      if (reminderTime !== null) {
+        const isGranted = await runWithSystemDialog(services.notifications.requestPermission);
+        queryClient.setQueryData(queryKeys.notificationPermission, isGranted);
+        if (!isGranted) {
+          return "denied";
+        }
       }
       await setReminder(services, reminderTime);
       return "saved";
     },
-    [queryKeys.settings, queryKeys.notificationPermission],
-  );
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.settings }),
+  });
 }
 
 /** Reschedules at launch and on each foreground. After a failure the earlier schedule stays. */
@@ -44,7 +53,15 @@ export function useReminderSync(): void {
   });
 }
 
+/** Must be called in the tabs layout. Unlike the router, its navigation object also closes SOS. */
 export function useOpenRhythmOnReminderTap(): void {
   const { notifications } = useServices();
-  useEffect(() => notifications.addTapListener(() => returnToTab("/rhythm")), [notifications]);
+  const navigation = useNavigation();
+  useEffect(
+    () =>
+      notifications.addTapListener(() =>
+        navigation.dispatch(CommonActions.navigate("(tabs)", { screen: "rhythm" }, { pop: true })),
+      ),
+    [navigation, notifications],
+  );
 }

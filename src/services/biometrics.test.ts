@@ -22,9 +22,9 @@ it("authenticates without the passcode fallback", async () => {
 });
 
 it.each([
-  ["user_cancel", "cancelled"],
-  ["system_cancel", "cancelled"],
-  ["app_cancel", "cancelled"],
+  ["user_cancel", "canceled"],
+  ["system_cancel", "canceled"],
+  ["app_cancel", "canceled"],
   ["lockout", "unavailable"],
   ["authentication_failed", "unavailable"],
 ] as const)("maps the error %s to %s", async (error, expectedResult) => {

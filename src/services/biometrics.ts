@@ -19,7 +19,7 @@ export const biometrics: Biometrics = {
       if (result.success) {
         return "success";
       }
-      return CANCELLATION_CODES.includes(result.error) ? "cancelled" : "unavailable";
+      return CANCELLATION_CODES.includes(result.error) ? "canceled" : "unavailable";
     } catch {
       // Android reports some failures as a rejection.
       return "unavailable";

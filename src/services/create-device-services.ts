@@ -18,7 +18,7 @@ import { notifications } from "@/services/notifications";
 import { photoLibrary } from "@/services/photo-library";
 import { screenProtection } from "@/services/screen-protection";
 import { secureStorage } from "@/services/secure-storage";
-import { openSqliteConnection } from "@/services/sqlite";
+import { openDatabaseFile } from "@/services/sqlite";
 import { transferFiles } from "@/services/transfer-files";
 import { wakeLock } from "@/services/wake-lock";
 import type { Services } from "@/types/services";
@@ -32,7 +32,7 @@ export function createDeviceServices(): Services {
     clipboard,
     clock,
     createId: randomUUID,
-    database: createDatabase(openSqliteConnection),
+    database: createDatabase(openDatabaseFile),
     DateTimePicker,
     disk,
     haptics,

@@ -35,9 +35,9 @@ it.each([
   });
 });
 
-it("reports a cancelled picker", async () => {
+it("reports a canceled picker", async () => {
   mockLaunchPicker.mockResolvedValue({ canceled: true, assets: null });
-  expect(await photoLibrary.pickPhoto()).toEqual({ status: "cancelled" });
+  expect(await photoLibrary.pickPhoto()).toEqual({ status: "canceled" });
 });
 
 it("reports denial when the picker rejects and the permission is denied", async () => {

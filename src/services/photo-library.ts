@@ -20,7 +20,7 @@ export const photoLibrary: PhotoLibrary = {
     try {
       const asset = (await launchImageLibraryAsync({ mediaTypes: "images" })).assets?.[0];
       if (!asset) {
-        return { status: "cancelled" };
+        return { status: "canceled" };
       }
       return {
         status: "picked",

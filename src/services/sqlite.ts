@@ -1,14 +1,20 @@
-import { openDatabaseAsync } from "expo-sqlite";
+import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
-import type { SqlConnection, SqlValue } from "@/types/services/database";
+import type { DatabaseFile, SqlValue } from "@/types/services/database";
 
-export async function openSqliteConnection(): Promise<SqlConnection> {
-  const database = await openDatabaseAsync("evenfall.db");
+const DATABASE_NAME = "evenfall.db";
+
+export async function openDatabaseFile(): Promise<DatabaseFile> {
+  const database = await openDatabaseAsync(DATABASE_NAME);
   return {
     query: <Row>(sql: string, params: SqlValue[] = []) => database.getAllAsync<Row>(sql, params),
     run: async (sql, params = []) => {
       await database.runAsync(sql, params);
     },
     runScript: (sql) => database.execAsync(sql),
+    closeAndDelete: async () => {
+      await database.closeAsync();
+      await deleteDatabaseAsync(DATABASE_NAME);
+    },
   };
 }

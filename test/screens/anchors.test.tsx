@@ -14,10 +14,14 @@ async function renderTypedForm(): Promise<TestServices> {
 }
 
 describe("adding an anchor", () => {
-  it("shows a saved text memory in the grid, with the free count", async () => {
+  it("shows a saved text memory in the grid", async () => {
     await renderTypedForm();
     await pressButtons("Save");
     expect(screen.getByText("The lake house")).toBeOnTheScreen();
+  });
+
+  it("shows how many free anchors are used", async () => {
+    await renderApp("/anchors", { records: { anchors: [buildTextAnchor()] } });
     expect(screen.getByText("1 of 3 free anchors used")).toBeOnTheScreen();
   });
 

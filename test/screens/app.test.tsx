@@ -13,7 +13,13 @@ import {
 } from "@test/support/builders";
 import { createTestServices } from "@test/support/create-test-services";
 import { HOME_TITLE, NOT_FOUND_TITLE } from "@test/support/expected-text";
-import { getControl, pressButtons, pressControl, saveMood } from "@test/support/interactions";
+import {
+  doubleTapButton,
+  getControl,
+  pressButtons,
+  pressControl,
+  saveMood,
+} from "@test/support/interactions";
 import { launchApp, renderApp } from "@test/support/render-app";
 import { insertUnreadableRow } from "@test/support/stored-data";
 import { advanceTime } from "@test/support/timers";
@@ -117,6 +123,13 @@ it.each([
   await renderApp(url);
   await pressButtons(/^SOS,/);
   expect(screen.getByText("Breathe in")).toBeOnTheScreen();
+});
+
+it("closes one screen for a double tap on Back", async () => {
+  await renderApp("/settings");
+  await pressButtons("Privacy policy");
+  await doubleTapButton("Back");
+  expect(screen.getByText("Daily reminder")).toBeOnTheScreen();
 });
 
 describe("a bad link", () => {

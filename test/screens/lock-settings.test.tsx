@@ -15,7 +15,7 @@ async function renderWithLock(): Promise<TestServices> {
   return services;
 }
 
-it("warns during set-up that a forgotten PIN costs all data", async () => {
+it("warns during setup that a forgotten PIN requires deleting all data", async () => {
   await renderApp("/settings/pin");
   expect(
     screen.getByText(/forgotten PIN can only be cleared by deleting all data/),
@@ -60,3 +60,11 @@ it.each([
     expect(await readSettings(settingsStorage)).toMatchObject({ isLockEnabled });
   },
 );
+
+it("shows an error when the removal cannot be written", async () => {
+  const { faults } = await renderWithLock();
+  await pressControl("switch", "App lock");
+  faults.failWrite(0);
+  await enterPin(PIN);
+  expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+});

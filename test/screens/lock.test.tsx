@@ -5,7 +5,7 @@ import { enableLock, savePin } from "@/lib/lock/pin";
 import { setAppState, suspendApp } from "@test/support/app-state";
 import { buildTextAnchor } from "@test/support/builders";
 import { createTestServices, type TestServices } from "@test/support/create-test-services";
-import { HOME_TITLE, ONBOARDING_TITLE } from "@test/support/expected-text";
+import { HOME_TITLE, ONBOARDING_TITLE, VOID_INPUT_LABEL } from "@test/support/expected-text";
 import {
   confirmDeleteAll,
   enterPin,
@@ -80,6 +80,14 @@ describe("locking", () => {
     expect(screen.getByText(PRIVATE_TEXT)).toBeOnTheScreen();
   });
 
+  it("locks after the user has left a screen whose store request is still pending", async () => {
+    const { billing } = await renderUnlocked("/settings");
+    billing.restore = () => new Promise(jest.fn());
+    await pressButtons("Restore purchase", "Back");
+    await suspendApp();
+    expectLocked();
+  });
+
   it("keeps the retry delay after a restart", async () => {
     const services = await renderLocked();
     await enterPin("1111".repeat(5));
@@ -105,14 +113,13 @@ describe.each([
 ] as const)("a return from the app's own $dialog", ({ url, role, name }) => {
   beforeEach(async () => {
     const { billing, notifications, photoLibrary, transferFiles } = await renderUnlocked(url);
-    const stayOpen = (): Promise<never> => new Promise(jest.fn());
-    photoLibrary.pickPhoto =
-      transferFiles.pickImportFile =
-      billing.buy =
-      notifications.requestPermission =
-        stayOpen;
+    const createPendingPromise = (): Promise<never> => new Promise(jest.fn());
+    billing.buy = createPendingPromise;
+    notifications.requestPermission = createPendingPromise;
+    photoLibrary.pickPhoto = createPendingPromise;
+    transferFiles.pickImportFile = createPendingPromise;
     transferFiles.createExportFile = () =>
-      Promise.resolve({ appendText: () => Promise.resolve(), share: stayOpen });
+      Promise.resolve({ appendText: () => Promise.resolve(), share: createPendingPromise });
     await pressControl(role, name);
   });
 
@@ -166,6 +173,14 @@ describe("while locked", () => {
     expect(screen.getByLabelText("Text memory")).toHaveDisplayValue("Half a thought");
   });
 
+  it("does not keep the text of the Void", async () => {
+    await renderUnlocked("/void");
+    await typeText(VOID_INPUT_LABEL, "come back");
+    await suspendApp();
+    await enterPin(PIN);
+    expect(screen.getByLabelText(VOID_INPUT_LABEL)).toHaveDisplayValue("");
+  });
+
   it("offers crisis help through SOS", async () => {
     await renderLocked();
     await pressButtons(/SOS/, "Get help");
@@ -199,7 +214,7 @@ describe("a forgotten PIN", () => {
     expect(await readTable(services, "anchors")).toEqual([]);
   });
 
-  it("stays in force when the deletion fails", async () => {
+  it("keeps the lock when the deletion fails", async () => {
     const { faults } = await renderLocked();
     await pressButtons("Forgot PIN?");
     faults.failWrite(0);

@@ -12,6 +12,7 @@ import { PAYWALL_TITLE } from "@test/support/expected-text";
 import {
   doubleTapButton,
   getControl,
+  openLink,
   pickDateTime,
   pressButtons,
   typeText,
@@ -72,7 +73,7 @@ describe("creating an orbit", () => {
     expect(getControl("button", "Seal")).toBeDisabled();
   });
 
-  it("keeps the form when the biometric prompt is cancelled", async () => {
+  it("keeps the form when the biometric prompt is canceled", async () => {
     await renderFilledForm({ biometrics: "cancel" });
     await pressButtons("Seal");
     expect(screen.getByLabelText("Your intention")).toHaveDisplayValue("Room to heal");
@@ -145,6 +146,15 @@ describe("an orbit's detail", () => {
     expect(screen.getByText("Those 12 days still count")).toBeOnTheScreen();
   });
 
+  it("ends the immediate restart offer when another screen opens", async () => {
+    await renderDetail(buildOrbit());
+    await pressButtons("I broke contact", "Yes, log it");
+    await openLink("/orbit/new");
+    await pressButtons("Close");
+    expect(screen.getByText("Paused")).toBeOnTheScreen();
+    expect(screen.queryByText("Not now")).toBeNull();
+  });
+
   it("runs a later restart from the current time", async () => {
     await renderDetail(buildOrbit({ status: "ended" }));
     await pressButtons("Start again");
@@ -172,7 +182,7 @@ describe("an orbit's detail", () => {
     expect(screen.getByText("No orbit yet")).toBeOnTheScreen();
   });
 
-  it("deletes nothing when the confirmation is cancelled", async () => {
+  it("deletes nothing when the confirmation is canceled", async () => {
     const services = await renderDetail(buildOrbit());
     await pressButtons("Delete", "Cancel");
     expect(await readTable(services, "orbits")).toHaveLength(1);

@@ -152,11 +152,18 @@ describe("the entitlement", () => {
     expect(screen.getByText("Premium is yours")).toBeOnTheScreen();
   });
 
-  it("does not delay the first screen while the store is silent", async () => {
+  it("does not delay the first screen while currentEntitlement is pending", async () => {
     const services = await createTestServices();
     services.billing.currentEntitlement = () => new Promise(jest.fn());
     await launchApp(services);
     expect(screen.getByText(HOME_TITLE)).toBeOnTheScreen();
+  });
+
+  it("is reported as unreadable, not as free, when its cache is corrupt offline", async () => {
+    const services = await createTestServices({ billing: "offline" });
+    services.secureStorage.values.set("entitlement", "{");
+    await launchApp(services, "/settings");
+    expect(screen.getByText(/Premium status didn.t load/)).toBeOnTheScreen();
   });
 
   it("is refreshed on return to the foreground", async () => {
@@ -173,6 +180,7 @@ describe("after a refund with 10 anchors and 3 active orbits", () => {
       anchors: buildList(10, () => buildTextAnchor()),
       orbits: buildList(3, () => buildOrbit()),
       moodEntries: buildDailyEntries(31),
+      scripts: buildList(5, () => buildScript()),
     };
     return renderApp(url, { isPremium: true, billing: "refunded", records });
   }
@@ -185,6 +193,17 @@ describe("after a refund with 10 anchors and 3 active orbits", () => {
   it("keeps every orbit running", async () => {
     await renderRefunded("/orbit");
     expect(screen.getAllByRole("timer")).toHaveLength(3);
+  });
+
+  it("shows every user script", async () => {
+    await renderRefunded("/scripts");
+    expect(screen.getAllByText("My own words")).toHaveLength(5);
+  });
+
+  it("still deletes an orbit", async () => {
+    await renderRefunded("/orbit");
+    await pressButtons("Room to breathe", "Delete", "Delete");
+    expect(screen.getAllByRole("timer")).toHaveLength(2);
   });
 
   it("still edits an anchor", async () => {

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { getReflectionPrompt } from "@/lib/rhythm/get-reflection-prompt";
-import { MINUTE_MS } from "@/lib/time/durations";
+import { DAY_MS, MINUTE_MS } from "@/lib/time/durations";
 import { suspendApp } from "@test/support/app-state";
 import { buildMoodEntry } from "@test/support/builders";
 import {
@@ -107,7 +107,7 @@ describe("the date of an entry", () => {
     ]);
   });
 
-  it("is March 28 for yesterday in Berlin at 00:30 after the change to summer time", async () => {
+  it("is March 28 for yesterday in Berlin at 00:30 after the change to daylight saving time", async () => {
     const services = await renderAt("2027-03-29T00:30:00+02:00", "Europe/Berlin");
     await pressButtons(/Log yesterday/);
     await saveMood("Okay");
@@ -129,6 +129,19 @@ describe("the date of an entry", () => {
     await advanceTime(4 * MINUTE_MS);
     await saveMood("Okay");
     expect(await readTable(services, "moodEntries")).toMatchObject([{ date: "2027-01-09" }]);
+  });
+
+  it("moves to the new day after Edit was pressed and nothing was changed", async () => {
+    const services = await renderApp("/rhythm", {
+      records: { moodEntries: [buildMoodEntry({ mood: 1 })] },
+    });
+    await pressButtons("Edit");
+    await suspendApp(DAY_MS);
+    await saveMood("Great");
+    expect(await readTable(services, "moodEntries")).toMatchObject([
+      { mood: 1 },
+      { date: "2027-01-09", mood: 5 },
+    ]);
   });
 
   it("still loads when it is tomorrow after flying west", async () => {

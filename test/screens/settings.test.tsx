@@ -1,8 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { suspendApp } from "@test/support/app-state";
+import { emitAppState, suspendApp } from "@test/support/app-state";
 import { buildExportText, buildMoodEntry, buildOrbit } from "@test/support/builders";
-import type { TestServices } from "@test/support/create-test-services";
+import { createTestServices, type TestServices } from "@test/support/create-test-services";
 import {
   getControl,
   confirmDeleteAll,
@@ -40,7 +40,33 @@ describe("the reminder", () => {
     });
   });
 
-  it("is cancelled when switched off", async () => {
+  it("stays scheduled when the permission dialog returns the app to the foreground", async () => {
+    const { notifications } = await renderApp("/settings");
+    jest.spyOn(notifications, "requestPermission").mockImplementation(() => {
+      emitAppState("active");
+      return Promise.resolve(true);
+    });
+    await pressControl("switch", "Daily reminder");
+    expect(notifications.scheduledNotification).toMatchObject({ hour: 21 });
+  });
+
+  it("takes the last of two times picked during one save", async () => {
+    const { notifications } = await renderWithReminder();
+    await pickDateTime("Reminder time", "2000-01-01T07:00:00Z", "2000-01-01T07:45:00Z");
+    expect(notifications.scheduledNotification).toMatchObject({ hour: 7, minute: 45 });
+  });
+
+  it("opens Rhythm when its tap launched the app", async () => {
+    const services = await createTestServices();
+    jest.spyOn(services.notifications, "addTapListener").mockImplementationOnce((listener) => {
+      listener();
+      return jest.fn();
+    });
+    await launchApp(services);
+    expect(screen.getByText("How was today?")).toBeOnTheScreen();
+  });
+
+  it("is canceled when switched off", async () => {
     const { notifications } = await renderWithReminder();
     await pressControl("switch", "Daily reminder");
     expect(notifications.scheduledNotification).toBeNull();
@@ -69,7 +95,7 @@ describe("the reminder", () => {
     expect(screen.getByText(PERMISSION_HINT)).toBeOnTheScreen();
   });
 
-  it.each([[[]], [["Settings"]], [[/Spiraling/]]])(
+  it.each([[[]], [["Settings"]], [[/Spiraling/]], [["Settings", /^SOS,/]]])(
     "opens Rhythm when tapped after pressing %p on Home",
     async (buttonNames) => {
       const { notifications } = await renderApp("/");
@@ -77,6 +103,7 @@ describe("the reminder", () => {
       act(notifications.emitTap);
       await flushUpdates();
       expect(screen.getByText("How was today?")).toBeOnTheScreen();
+      expect(screen.getAllByRole("tab", { includeHiddenElements: true })).toHaveLength(5);
     },
   );
 });
@@ -146,7 +173,7 @@ describe("import", () => {
     expect(transferFiles.deleteImportFile).toHaveBeenCalledTimes(1);
   });
 
-  it("shows no error when the picker is cancelled", async () => {
+  it("shows no error when the picker is canceled", async () => {
     await chooseFile(null);
     expect(screen.getByText("Bring your data here")).toBeOnTheScreen();
     expect(screen.queryByRole("alert")).toBeNull();

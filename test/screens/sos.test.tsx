@@ -96,10 +96,14 @@ describe("breathing", () => {
     expect(screen.getByText("If holding is uncomfortable, leave it out")).toBeOnTheScreen();
   });
 
-  it("holds the wake lock until the flow closes", async () => {
+  it("holds the wake lock", async () => {
     const { wakeLock } = await renderApp("/sos");
     expect(wakeLock.acquire).toHaveBeenCalledTimes(1);
     expect(wakeLock.release).not.toHaveBeenCalled();
+  });
+
+  it("releases the wake lock on exit", async () => {
+    const { wakeLock } = await renderApp("/sos");
     await pressButtons("Close");
     expect(wakeLock.release).toHaveBeenCalledTimes(1);
   });
@@ -127,9 +131,14 @@ describe("later steps", () => {
     },
   );
 
-  it("shows crisis lines from Get help", async () => {
+  it.each([
+    { step: "breathing", pressCount: 0 },
+    { step: "grounding", pressCount: 1 },
+    { step: "affirmations", pressCount: 6 },
+    { step: "check-in", pressCount: 9 },
+  ])("shows crisis lines from Get help during $step", async ({ pressCount }) => {
     await renderApp("/sos");
-    await pressButtons("Get help");
+    await pressButtons(...Array<RegExp>(pressCount).fill(/Skip|Next/), "Get help");
     expect(screen.getByText("Call or text 988")).toBeOnTheScreen();
   });
 });

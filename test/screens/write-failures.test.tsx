@@ -9,10 +9,11 @@ import {
   buildOrbitAttempt,
   buildScript,
 } from "@test/support/builders";
-import type { TestServices } from "@test/support/create-test-services";
+import type { TestServiceOptions, TestServices } from "@test/support/create-test-services";
 import { STORAGE_FULL_MESSAGE } from "@test/support/expected-text";
 import {
   enterPin,
+  pickDateTime,
   pressButtons,
   pressControl,
   saveMood,
@@ -36,7 +37,7 @@ const records = {
   moodEntries: [buildMoodEntry({ date: "2027-01-07" })],
 };
 
-interface WriteAction {
+interface WriteAction extends TestServiceOptions {
   name: string;
   url: string;
   /** The fields that receive DRAFT_TEXT, and must still hold it after a failure. */
@@ -47,6 +48,14 @@ interface WriteAction {
 
 const pressSave = (): Promise<void> => pressButtons("Save");
 const confirmDeletion = (): Promise<void> => pressButtons("Delete", "Delete");
+
+const toggleReminder = (): Promise<void> => pressControl("switch", "Daily reminder");
+
+async function openPinChange(): Promise<void> {
+  await pressControl("switch", "App lock");
+  await enterPin("25802580");
+  await pressButtons("Change PIN");
+}
 
 const WRITE_ACTIONS: WriteAction[] = [
   {
@@ -125,7 +134,7 @@ const WRITE_ACTIONS: WriteAction[] = [
   {
     name: "enabling the reminder",
     url: "/settings",
-    submit: () => pressControl("switch", "Daily reminder"),
+    submit: toggleReminder,
   },
   {
     name: "disabling vibration",
@@ -137,6 +146,42 @@ const WRITE_ACTIONS: WriteAction[] = [
     name: "restoring the purchase",
     url: "/settings",
     submit: () => pressButtons("Restore purchase"),
+  },
+  {
+    name: "finishing onboarding",
+    url: "/",
+    isOnboarded: false,
+    submit: () => pressButtons("Next", "Next", "Start"),
+  },
+  {
+    name: "changing the reminder",
+    url: "/settings",
+    prepare: toggleReminder,
+    submit: () => pickDateTime("Reminder time", "2000-01-01T08:00:00Z"),
+  },
+  {
+    name: "disabling the reminder",
+    url: "/settings",
+    prepare: toggleReminder,
+    submit: toggleReminder,
+  },
+  {
+    name: "counting a wrong PIN",
+    url: "/settings",
+    prepare: openPinChange,
+    submit: () => enterPin("1111"),
+  },
+  {
+    name: "changing the PIN",
+    url: "/settings",
+    prepare: openPinChange,
+    submit: () => enterPin("258013571357"),
+  },
+  {
+    name: "buying premium",
+    url: "/paywall",
+    isPremium: false,
+    submit: () => pressButtons(/Buy for/),
   },
   { name: "exporting", url: "/settings/export", submit: () => pressButtons("Export") },
 ];
@@ -152,9 +197,9 @@ async function readState(services: TestServices): Promise<object> {
 
 it.each(WRITE_ACTIONS)(
   "reports a failure at each write of $name, and loses nothing",
-  async ({ url, fieldLabels = [], prepare, submit }) => {
+  async ({ url, fieldLabels = [], prepare, submit, isOnboarded, isPremium = true }) => {
     await runWithEachWriteFailing(async (writeIndex) => {
-      const services = await renderApp(url, { isPremium: true, records });
+      const services = await renderApp(url, { isOnboarded, isPremium, records });
       await prepare?.();
       for (const label of fieldLabels) {
         await typeText(label, DRAFT_TEXT);

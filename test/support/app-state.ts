@@ -14,11 +14,13 @@ export function resetAppState(): void {
   });
 }
 
+export function emitAppState(status: AppStateStatus): void {
+  AppState.currentState = status;
+  listeners.forEach((listener) => listener(status));
+}
+
 export async function setAppState(status: AppStateStatus): Promise<void> {
-  act(() => {
-    AppState.currentState = status;
-    listeners.forEach((listener) => listener(status));
-  });
+  act(() => emitAppState(status));
   await flushUpdates();
 }
 

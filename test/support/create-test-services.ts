@@ -65,7 +65,7 @@ export async function createTestServices({
   biometrics = "success",
 }: TestServiceOptions = {}): Promise<TestServices> {
   const faults = createWriteFaults();
-  const sqlite = await openSqlJsDatabase();
+  let isFileDeleted = false;
   const device: TestServices["device"] = {
     locale: "en-US",
     regionCode: "US",
@@ -77,16 +77,25 @@ export async function createTestServices({
   const services: TestServices = {
     device,
     faults,
-    sqlite,
+    sqlite: await openSqlJsDatabase(),
     appVersion: "1.2.3",
     billing: createFakeBilling(billing, createMemoryStorage(jest.fn())),
     biometrics: createFakeBiometrics(biometrics),
     clipboard: { copyText: createAsyncMock() },
     clock: { getCurrentTime: () => new Date(), getTimeZone: () => device.timeZone },
     createId: randomUUID,
-    database: createDatabase(() =>
-      Promise.resolve(createSqlConnection(sqlite, faults.handleWrite)),
-    ),
+    database: createDatabase(async () => {
+      if (isFileDeleted) {
+        services.sqlite = await openSqlJsDatabase();
+        isFileDeleted = false;
+      }
+      return createSqlConnection(services.sqlite, {
+        onWrite: faults.handleWrite,
+        onDelete: () => {
+          isFileDeleted = true;
+        },
+      });
+    }),
     DateTimePicker: TestDateTimePicker,
     disk: { getAvailableBytes: () => device.availableBytes },
     haptics: { playImpact: createAsyncMock() },

@@ -10,7 +10,7 @@ type Element = ReturnType<typeof screen.getByRole>;
 
 /** Returns the last match, because a dialog renders after the screen that it covers. */
 export function getControl(role: ControlRole, name: Name): Element {
-  return screen.getAllByRole(role, { name }).reduce((_previous, element) => element);
+  return screen.queryAllByRole(role, { name }).at(-1) ?? screen.getByRole(role, { name });
 }
 
 export async function pressControl(role: ControlRole, name: Name): Promise<void> {
@@ -39,9 +39,11 @@ export async function typeText(label: Name, text: string): Promise<void> {
   await flushUpdates();
 }
 
-export async function pickDateTime(rowName: Name, timestamp: string): Promise<void> {
+export async function pickDateTime(rowName: Name, ...timestamps: string[]): Promise<void> {
   await pressButtons(rowName);
-  fireEvent(screen.UNSAFE_getByType(TestDateTimePicker), "change", new Date(timestamp));
+  for (const timestamp of timestamps) {
+    fireEvent(screen.UNSAFE_getByType(TestDateTimePicker), "change", new Date(timestamp));
+  }
   await flushUpdates();
 }
 

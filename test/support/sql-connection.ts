@@ -1,7 +1,7 @@
 import initSqlJs, { type Database as SqlJsDatabase } from "sql.js";
 
 import { runAsPromise } from "@/services/file-system";
-import type { SqlConnection, SqlValue } from "@/types/services/database";
+import type { DatabaseFile, SqlValue } from "@/types/services/database";
 
 /** Opens real SQLite in memory, from the bytes of a database file when `fileBytes` is given. */
 export async function openSqlJsDatabase(fileBytes?: Uint8Array): Promise<SqlJsDatabase> {
@@ -9,9 +9,17 @@ export async function openSqlJsDatabase(fileBytes?: Uint8Array): Promise<SqlJsDa
   return new Database(fileBytes);
 }
 
-/** `onWrite` runs before each statement that changes data and before each commit. It may throw. */
-export function createSqlConnection(sqlite: SqlJsDatabase, onWrite?: () => void): SqlConnection {
+/** `onWrite` runs before each change, commit and deletion. It may throw. */
+export function createSqlConnection(
+  sqlite: SqlJsDatabase,
+  { onWrite, onDelete }: { onWrite?: () => void; onDelete?: () => void } = {},
+): DatabaseFile {
   return {
+    closeAndDelete: () =>
+      runAsPromise(() => {
+        onWrite?.();
+        onDelete?.();
+      }),
     query: <Row>(sql: string, params: SqlValue[] = []) =>
       runAsPromise(() => {
         const statement = sqlite.prepare(sql, params);

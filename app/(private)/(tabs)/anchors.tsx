@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { AnchorGrid } from "@/components/anchors/anchor-grid";
 import { AnchorsEmptyState } from "@/components/anchors/anchors-empty-state";
-import { FreeUsageCaption } from "@/components/premium/free-usage-caption";
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { ListBoundary } from "@/components/ui/list-boundary";
 import { PageHeader } from "@/components/ui/page-header";
@@ -12,12 +12,15 @@ import { TabScreen } from "@/components/ui/tab-screen";
 import { UnreadableNotice } from "@/components/ui/unreadable-notice";
 import { useAnchors } from "@/hooks/use-anchors";
 import { useOpenCreateForm } from "@/hooks/use-free-limit";
+import { useIsPremium } from "@/hooks/use-premium";
 import { anchorsText } from "@/i18n/en/anchors";
 import { countRows } from "@/lib/database/read-records";
+import { FREE_LIMITS } from "@/lib/premium/free-limits";
 
 export default function AnchorsScreen(): ReactNode {
   const anchorsQuery = useAnchors();
   const openCreateForm = useOpenCreateForm("anchors", "/anchors/new");
+  const isPremium = useIsPremium();
   const header = <PageHeader overline={anchorsText.overline} title={anchorsText.title} />;
 
   return (
@@ -41,7 +44,11 @@ export default function AnchorsScreen(): ReactNode {
                 onPress={() => router.navigate("/anchors/random")}
               />
             </View>
-            <FreeUsageCaption resource="anchors" usedCount={countRows(anchors)} />
+            {!isPremium && (
+              <AppText variant="caption">
+                {anchorsText.formatUsage(countRows(anchors), FREE_LIMITS.anchors)}
+              </AppText>
+            )}
             <UnreadableNotice count={anchors.unreadableCount} />
           </AnchorGrid>
         )}

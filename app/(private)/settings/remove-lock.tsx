@@ -4,14 +4,14 @@ import { CurrentPinCheck } from "@/components/lock/current-pin-check";
 import { ErrorNotice } from "@/components/ui/error-notice";
 import { ScreenFooter } from "@/components/ui/screen-footer";
 import { StackScreen } from "@/components/ui/stack-screen";
-import { useCloseScreenWhen } from "@/hooks/use-close-screen-when";
-import { useDisableLock } from "@/hooks/use-lock";
+import { useCloseScreenWhen } from "@/hooks/use-close-screen";
+import { useDisableLock, useIsLockEnabled } from "@/hooks/use-lock";
 import { lockText } from "@/i18n/en/lock";
 import { showToast } from "@/store/toast-store";
 
 export default function RemoveLockScreen(): ReactNode {
   const disableLock = useDisableLock();
-  useCloseScreenWhen(disableLock.isSuccess);
+  useCloseScreenWhen(!useIsLockEnabled());
 
   return (
     <StackScreen exit="close" title={lockText.removeLock}>

@@ -8,7 +8,7 @@ import { ScreenFooter } from "@/components/ui/screen-footer";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { StackScreen } from "@/components/ui/stack-screen";
 import { useDeleteAnchor } from "@/hooks/use-anchors";
-import { useCloseScreenWhen } from "@/hooks/use-close-screen-when";
+import { useCloseScreenWhen } from "@/hooks/use-close-screen";
 import { anchorsText } from "@/i18n/en/anchors";
 import type { Anchor } from "@/types/anchors";
 

@@ -30,7 +30,11 @@ export function ZoomableImage({ uri }: { uri: string }): ReactNode {
     Gesture.Tap()
       .numberOfTaps(2)
       .maxDistance(20)
-      .onEnd(() => changeZoom({ scale: zoom.get().scale > 1 ? 0 : DOUBLE_TAP_ZOOM_FACTOR })),
+      .onEnd(() =>
+        zoom.get().scale > 1
+          ? zoom.set(INITIAL_ZOOM)
+          : changeZoom({ scale: DOUBLE_TAP_ZOOM_FACTOR }),
+      ),
   );
 
   const zoomStyle = useAnimatedStyle(() => {

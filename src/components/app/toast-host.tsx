@@ -1,10 +1,9 @@
 import { useEffect, type ReactNode } from "react";
-import { View } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { FadeIn } from "@/components/ui/fade-in";
 import { Icon } from "@/components/ui/icon";
-import { useAnnouncement } from "@/hooks/use-announcement";
 import { useScreenInsets } from "@/hooks/use-screen-insets";
 import { hideToast, useToastStore } from "@/store/toast-store";
 
@@ -15,12 +14,12 @@ const TOAST_BOTTOM_OFFSET = 132;
 export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
   const insets = useScreenInsets();
-  useAnnouncement(toast?.message ?? null);
 
   useEffect(() => {
     if (!toast) {
       return undefined;
     }
+    AccessibilityInfo.announceForAccessibility(toast.message);
     const timeoutId = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [toast]);

@@ -10,6 +10,7 @@ import { AppText } from "@/components/ui/app-text";
 import { ChipRadioGroup } from "@/components/ui/chip-radio-group";
 import { QueryBoundary } from "@/components/ui/query-boundary";
 import { ScrollBody } from "@/components/ui/scroll-body";
+import { UnreadableNotice } from "@/components/ui/unreadable-notice";
 import { useInsights } from "@/hooks/use-insights";
 import { useOrbits } from "@/hooks/use-orbit";
 import { insightsText } from "@/i18n/en/insights";
@@ -38,12 +39,13 @@ export function InsightList(): ReactNode {
           value={range}
           onChange={setRange}
         />
+        <UnreadableNotice count={insights.unreadableCount} />
         <InteractionCard insights={insights} />
         <WeekdayCard insights={insights} />
         <TagsCard insights={insights} />
         <SosHoursCard insights={insights} />
         <QueryBoundary query={orbitsQuery}>
-          {({ records }) => <OrbitStreakCard orbits={records} />}
+          {({ records }) => <OrbitStreakCard orbits={records} isEarlyLook={insights.isEarlyLook} />}
         </QueryBoundary>
         <AppText variant="caption" className="px-4 text-center">
           {insightsText.footnote}

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { InsightCard } from "@/components/insights/insight-card";
-import { LabelledBar } from "@/components/insights/labelled-bar";
+import { LabeledBar } from "@/components/insights/labeled-bar";
 import { AppText } from "@/components/ui/app-text";
 import { getMoodColor } from "@/design-system/get-mood-color";
 import { formatAverage } from "@/i18n/en/format-number";
@@ -33,7 +33,7 @@ export function InteractionCard({
       isEarlyLook={isEarlyLook}
     >
       {groups.map(({ key, mean, dayCount }) => (
-        <LabelledBar
+        <LabeledBar
           key={key}
           label={`${text.labels[key]} · ${insightsText.formatDayCount(dayCount)}`}
           value={formatAverage(mean)}

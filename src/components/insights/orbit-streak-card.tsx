@@ -6,15 +6,20 @@ import { useClockValue } from "@/hooks/use-clock-value";
 import { formatShortDuration } from "@/i18n/en/format-duration";
 import { insightsText } from "@/i18n/en/insights";
 import { calculateCurrentStreakMs, calculateLongestStreakMs } from "@/lib/insights/orbit-streaks";
-import { floorDuration, MINUTE_MS } from "@/lib/time/durations";
+import { floorDuration, MINUTE_MS, SECOND_MS } from "@/lib/time/durations";
 import type { Orbit } from "@/types/orbit";
 
 const text = insightsText.orbit;
 
-export function OrbitStreakCard({ orbits }: { orbits: Orbit[] }): ReactNode {
+interface OrbitStreakCardProps {
+  orbits: Orbit[];
+  isEarlyLook: boolean;
+}
+
+export function OrbitStreakCard({ orbits, isEarlyLook }: OrbitStreakCardProps): ReactNode {
   const currentMs = useClockValue(
     (clock) => floorDuration(calculateCurrentStreakMs(orbits, clock.getCurrentTime()), MINUTE_MS),
-    MINUTE_MS,
+    SECOND_MS,
   );
   const longestMs = calculateLongestStreakMs(orbits, currentMs);
 
@@ -25,7 +30,11 @@ export function OrbitStreakCard({ orbits }: { orbits: Orbit[] }): ReactNode {
   const runningSentence = currentMs === longestMs ? text.isLongest : text.isShorter;
 
   return (
-    <InsightCard title={text.title} sentence={isRunning ? runningSentence : text.notRunning}>
+    <InsightCard
+      title={text.title}
+      sentence={isRunning ? runningSentence : text.notRunning}
+      isEarlyLook={isEarlyLook}
+    >
       <StatRow
         stats={[
           { label: text.current, value: formatShortDuration(currentMs) },

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { InsightCard } from "@/components/insights/insight-card";
-import { LabelledBar } from "@/components/insights/labelled-bar";
+import { LabeledBar } from "@/components/insights/labeled-bar";
 import { moodColors } from "@/design-system/tokens";
 import { insightsText } from "@/i18n/en/insights";
 import type { Insights } from "@/lib/insights/read-insights";
@@ -30,7 +30,7 @@ export function TagsCard({ insights: { moods, isEarlyLook } }: { insights: Insig
       isEarlyLook={isEarlyLook}
     >
       {lowMoodTags.map(({ tag, dayCount }) => (
-        <LabelledBar
+        <LabeledBar
           key={tag}
           label={tag}
           value={insightsText.formatDayCount(dayCount)}

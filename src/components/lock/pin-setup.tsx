@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 
 import { PinEntry } from "@/components/lock/pin-entry";
-import { useCloseScreenWhen } from "@/hooks/use-close-screen-when";
+import { useCloseScreenWhen } from "@/hooks/use-close-screen";
 import { useConfirmSave } from "@/hooks/use-confirm-save";
 import { useSavePin } from "@/hooks/use-lock";
 import { lockText } from "@/i18n/en/lock";

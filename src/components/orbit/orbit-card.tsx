@@ -19,7 +19,7 @@ import type { Orbit } from "@/types/orbit";
 
 const STOPPED_ICONS = { ended: "pause", archived: "archive-outline" } as const;
 
-function LabelledValue({ label, value }: { label: string; value: string }): ReactNode {
+function LabeledValue({ label, value }: { label: string; value: string }): ReactNode {
   return (
     <AppText variant="caption">
       {label} <AppText variant="smallLabel">{value}</AppText>
@@ -53,12 +53,12 @@ export function OrbitCard({ orbit }: { orbit: Orbit }): ReactNode {
       </AppText>
       <Divider />
       <View className="flex-row flex-wrap justify-between gap-x-3">
-        <LabelledValue
+        <LabeledValue
           label={orbitText.longest}
           value={formatShortDuration(calculateLongestMs(orbit, elapsedMs))}
         />
         {isActive && (
-          <LabelledValue label={orbitText.next} value={orbitText.formatMilestone(nextDayCount)} />
+          <LabeledValue label={orbitText.next} value={orbitText.formatMilestone(nextDayCount)} />
         )}
       </View>
     </Card>

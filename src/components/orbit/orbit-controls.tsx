@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from "react";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useState, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { ContactDialog } from "@/components/orbit/contact-dialog";
@@ -6,7 +7,7 @@ import { Button } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { DeleteButton } from "@/components/ui/delete-button";
 import { ErrorNotice } from "@/components/ui/error-notice";
-import { useCloseScreenWhen } from "@/hooks/use-close-screen-when";
+import { useCloseScreenWhen } from "@/hooks/use-close-screen";
 import { useArchiveOrbit, useDeleteOrbit, useRestartFromNow } from "@/hooks/use-orbit";
 import { orbitText } from "@/i18n/en/orbit";
 import type { Orbit } from "@/types/orbit";
@@ -17,6 +18,8 @@ export function OrbitControls({ orbit }: { orbit: Orbit }): ReactNode {
   const archiveOrbit = useArchiveOrbit();
   const deleteOrbit = useDeleteOrbit(orbit.id);
   useCloseScreenWhen(deleteOrbit.isSuccess);
+  // The immediate restart skips the free limit, so its offer ends when another screen opens.
+  useFocusEffect(useCallback(() => () => setOpenDialog(null), []));
 
   function closeDialog(): void {
     archiveOrbit.reset();

@@ -4,15 +4,20 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
+import { RetryNotice } from "@/components/ui/retry-notice";
 import { Sphere } from "@/components/ui/sphere";
 import { openPaywall } from "@/hooks/navigation";
-import { useIsPremium } from "@/hooks/use-premium";
+import { useEntitlement, useIsPremium } from "@/hooks/use-premium";
 import { premiumText } from "@/i18n/en/premium";
 
 export function PremiumStatusCard(): ReactNode {
+  const { error, refetch } = useEntitlement();
   const isPremium = useIsPremium();
   const { title, shortMessage } = isPremium ? premiumText.owned : premiumText.free;
 
+  if (error) {
+    return <RetryNotice message={premiumText.statusFailed} onRetry={refetch} />;
+  }
   return (
     <Card
       gradient="violetCard"

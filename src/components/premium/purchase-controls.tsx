@@ -15,6 +15,7 @@ export function PurchaseControls({
 }): ReactNode {
   const { data: price, isPending: isPriceLoading, isError: isUnreachable, refetch } = usePrice();
   const pendingRequest = storeRequest.isPending ? storeRequest.input : undefined;
+  const isNoticeRedundant = isUnreachable && storeRequest.result?.status === "unknown";
 
   function getBuyLabel(): string {
     if (pendingRequest === "buy") {
@@ -28,11 +29,10 @@ export function PurchaseControls({
 
   return (
     <>
-      {isUnreachable ? (
+      {isUnreachable && (
         <RetryNotice message={premiumText.outcomes.unreachable} onRetry={refetch} />
-      ) : (
-        <StoreNotice storeRequest={storeRequest} />
       )}
+      {!isNoticeRedundant && <StoreNotice storeRequest={storeRequest} />}
       <Button
         label={getBuyLabel()}
         isBusy={isPriceLoading || pendingRequest === "buy"}

@@ -9,7 +9,7 @@ function getOutcomeMessage({ request, status }: StoreOutcome): string | null {
   const { timedOut, pending, refused, unreachable, nothingToRestore } = premiumText.outcomes;
   const messagesByStatus = {
     owned: null,
-    cancelled: null,
+    canceled: null,
     pending,
     refused,
     timed_out: timedOut,

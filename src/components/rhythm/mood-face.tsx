@@ -17,7 +17,7 @@ const FEATURE_PATHS: Record<Mood, string> = {
 interface MoodFaceProps {
   mood: Mood;
   size: number;
-  /** Draws coloured features on a faint disc, as for an unselected option. */
+  /** Draws colored features on a faint disc, as for an unselected option. */
   isMuted?: boolean;
 }
 

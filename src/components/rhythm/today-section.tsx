@@ -28,6 +28,10 @@ interface PendingEdit {
 export function TodaySection({ currentDate }: { currentDate: CalendarDate }): ReactNode {
   const { formatCalendarDate } = useDateFormatter();
   const [edit, setEdit] = useState<PendingEdit | null>(null);
+  // An edit without changes does not pin its date.
+  if (edit && edit.date !== currentDate && Object.keys(edit.changes).length === 0) {
+    setEdit(null);
+  }
   const date = edit?.date ?? currentDate;
   const { data: entry, error, refetch } = useMoodEntry(date);
   const isFormOpen = entry === null || edit !== null;

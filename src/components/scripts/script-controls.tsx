@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { DeleteButton } from "@/components/ui/delete-button";
 import { ErrorNotice } from "@/components/ui/error-notice";
-import { useCloseScreenWhen } from "@/hooks/use-close-screen-when";
+import { useCloseScreenWhen } from "@/hooks/use-close-screen";
 import { useOpenCreateForm } from "@/hooks/use-free-limit";
 import { useCopyText, useDeleteScript } from "@/hooks/use-scripts";
 import { commonText } from "@/i18n/en/common";

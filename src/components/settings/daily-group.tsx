@@ -24,7 +24,7 @@ export function DailyGroup({
   const setReminder = useSetReminder();
   const writeVibration = useWriteSetting("isVibrationEnabled");
   const isReminderBlocked =
-    hasPermission === false && (reminderTime !== null || setReminder.result === "denied");
+    hasPermission === false && (reminderTime !== null || setReminder.data === "denied");
 
   return (
     <>
@@ -34,7 +34,7 @@ export function DailyGroup({
           title={reminderText.title}
           subtitle={reminderText.subtitle}
           isOn={reminderTime !== null}
-          onChange={(isOn) => setReminder.run(isOn ? DEFAULT_REMINDER_TIME : null)}
+          onChange={(isOn) => setReminder.mutate(isOn ? DEFAULT_REMINDER_TIME : null)}
         />
         {reminderTime !== null && (
           <DateTimeRow
@@ -43,7 +43,7 @@ export function DailyGroup({
             value={convertTimeOfDayToUtcDate(reminderTime)}
             valueText={formatTimeOfDay(reminderTime)}
             timeZone="UTC"
-            onChange={(pickedTime) => setReminder.run(convertUtcDateToTimeOfDay(pickedTime))}
+            onChange={(pickedTime) => setReminder.mutate(convertUtcDateToTimeOfDay(pickedTime))}
           />
         )}
         <SwitchRow

@@ -10,7 +10,7 @@ import { FadeIn } from "@/components/ui/fade-in";
 import { ScreenFooter } from "@/components/ui/screen-footer";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { Sphere } from "@/components/ui/sphere";
-import { closeScreen } from "@/hooks/navigation";
+import { useCloseScreen } from "@/hooks/use-close-screen";
 import { commonText } from "@/i18n/en/common";
 import { sosText } from "@/i18n/en/sos";
 import type { SosOutcome } from "@/types/sos";
@@ -26,6 +26,7 @@ export function CheckInStep({
   onAnswer,
   onBreatheAgain,
 }: CheckInStepProps): ReactNode {
+  const closeScreen = useCloseScreen();
   const [outcome, setOutcome] = useState<SosOutcome | null>(null);
 
   function selectOutcome(selectedOutcome: SosOutcome): void {

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { Chip } from "@/components/ui/chip";
 import { IconButton } from "@/components/ui/icon-button";
-import { closeScreen } from "@/hooks/navigation";
+import { useCloseScreen } from "@/hooks/use-close-screen";
 import { commonText } from "@/i18n/en/common";
 import { sosText } from "@/i18n/en/sos";
 import { getStepNumber, SOS_STEPS, type SosStep } from "@/lib/sos/sos-sessions";
@@ -14,6 +14,7 @@ interface SosHeaderProps {
 }
 
 export function SosHeader({ step, onHelpPress }: SosHeaderProps): ReactNode {
+  const closeScreen = useCloseScreen();
   const stepNumber = getStepNumber(step);
   return (
     <View className="flex-row items-center justify-between gap-4 px-gutter pb-2">

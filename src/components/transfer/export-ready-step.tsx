@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { TransferStep } from "@/components/transfer/transfer-step";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
-import { closeScreen } from "@/hooks/navigation";
+import { useCloseScreen } from "@/hooks/use-close-screen";
 import { useIsScreenVisible } from "@/hooks/use-is-screen-visible";
 import { useShareFile } from "@/hooks/use-transfer";
 import { commonText } from "@/i18n/en/common";
@@ -13,19 +13,20 @@ import type { ExportResult } from "@/lib/transfer/write-export";
 const text = transferText.export;
 
 export function ExportReadyStep({ result }: { result: ExportResult }): ReactNode {
+  const closeScreen = useCloseScreen();
   const { file, recordCount, imageCount, unreadableCount, missingImageCount } = result;
   const shareFile = useShareFile(file);
   const isVisible = useIsScreenVisible();
 
   // The share sheet waits for this screen to be visible, so that it cannot open above the lock.
-  const shareOnce = useEffectEvent(() => {
+  const shareFileOnce = useEffectEvent(() => {
     if (!shareFile.isSuccess && !shareFile.error) {
       shareFile.run();
     }
   });
   useEffect(() => {
     if (isVisible) {
-      shareOnce();
+      shareFileOnce();
     }
   }, [isVisible]);
 

@@ -4,7 +4,7 @@ import { SectionCountList } from "@/components/transfer/section-count-list";
 import { TransferStep } from "@/components/transfer/transfer-step";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
-import { closeScreen } from "@/hooks/navigation";
+import { useCloseScreen } from "@/hooks/use-close-screen";
 import { commonText } from "@/i18n/en/common";
 import { transferText } from "@/i18n/en/transfer";
 import type { ImportSummary } from "@/lib/transfer/import-contents";
@@ -12,6 +12,7 @@ import type { ImportSummary } from "@/lib/transfer/import-contents";
 const text = transferText.import;
 
 export function ImportSummaryStep({ summary }: { summary: ImportSummary }): ReactNode {
+  const closeScreen = useCloseScreen();
   const { addedCounts, skippedCount, missingImageCount } = summary;
   const hasAdditions = Object.values(addedCounts).some((count) => count > 0);
 

@@ -8,7 +8,7 @@ interface AnnouncedHeadingProps {
   variant: ComponentProps<typeof AppText>["variant"];
 }
 
-/** The centred heading of a step that replaces another without navigation. */
+/** The centered heading of a step that replaces another without navigation. */
 export function AnnouncedHeading({ text, variant }: AnnouncedHeadingProps): ReactNode {
   useAnnouncement(text);
   return (

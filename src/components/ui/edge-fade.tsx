@@ -6,7 +6,7 @@ import { colors } from "@/design-system/tokens";
 
 const FADE_HEIGHT = 14;
 
-/** The colour at the bottom of the current screen's backdrop. */
+/** The color at the bottom of the current screen's backdrop. */
 export const FadeColorContext = createContext<string>(colors.canvasDeep);
 
 /** Overlaps the bottom edge of the preceding scroll view, so that its content fades out there. */

@@ -12,7 +12,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** A centred illustration, title and message that fill the remaining height. */
+/** A centered illustration, title and message that fill the remaining height. */
 export function EmptyState({ illustration, title, message, children }: EmptyStateProps): ReactNode {
   return (
     <View className="grow items-center justify-center gap-5 py-3">

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from "react";
 import { Keyboard } from "react-native";
 
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
-import { useCloseScreenWhen } from "@/hooks/use-close-screen-when";
+import { useCloseScreenWhen } from "@/hooks/use-close-screen";
 import { commonText } from "@/i18n/en/common";
 
 interface FormExitProps {

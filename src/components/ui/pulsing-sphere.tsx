@@ -10,7 +10,7 @@ import { useIsScreenVisible } from "@/hooks/use-is-screen-visible";
 
 interface PulsingSphereProps {
   size: number;
-  /** Centred over the body. */
+  /** Centered over the body. */
   children?: ReactNode;
 }
 

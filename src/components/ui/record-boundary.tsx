@@ -1,9 +1,8 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 
-import { ErrorState } from "@/components/ui/error-state";
-import { LoadingState } from "@/components/ui/loading-state";
 import { NotFoundScreen } from "@/components/ui/not-found-screen";
+import { QueryBoundary } from "@/components/ui/query-boundary";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { StackScreen } from "@/components/ui/stack-screen";
 
@@ -35,11 +34,7 @@ export function RecordBoundary<Item extends object>({
   return (
     <StackScreen>
       <ScrollBody>
-        {query.error ? (
-          <ErrorState error={query.error} onRetry={query.refetch} />
-        ) : (
-          <LoadingState />
-        )}
+        <QueryBoundary query={query}>{() => null}</QueryBoundary>
       </ScrollBody>
     </StackScreen>
   );

@@ -9,7 +9,7 @@ export interface RowContentProps {
   icon: IconName;
   title: string;
   subtitle?: string;
-  /** Colours the icon and the title. */
+  /** Colors the icon and the title. */
   color?: ColorName;
   trailing?: ReactNode;
 }

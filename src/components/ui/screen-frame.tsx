@@ -10,7 +10,7 @@ interface ScreenFrameProps {
   tone?: BackdropTone;
 }
 
-/** The backdrop, the safe-area insets and the centred column of every screen. */
+/** The backdrop, the safe-area insets and the centered column of every screen. */
 export function ScreenFrame({ children, tone = "canvas" }: ScreenFrameProps): ReactNode {
   const insets = useScreenInsets();
   return (

@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { SosButton } from "@/components/ui/sos-button";
-import { closeScreen } from "@/hooks/navigation";
+import { useCloseScreen } from "@/hooks/use-close-screen";
 import { commonText } from "@/i18n/en/common";
 
 const EXIT_ICONS = { back: "chevron-back", close: "close" } as const;
@@ -24,12 +24,17 @@ export function StackScreen({
   children,
   title,
   exit = "back",
-  onExit = closeScreen,
+  onExit,
 }: StackScreenProps): ReactNode {
+  const closeScreen = useCloseScreen();
   return (
     <ScreenFrame>
       <View className="flex-row items-center justify-between gap-3 px-gutter pb-2">
-        <IconButton icon={EXIT_ICONS[exit]} label={commonText[exit]} onPress={onExit} />
+        <IconButton
+          icon={EXIT_ICONS[exit]}
+          label={commonText[exit]}
+          onPress={onExit ?? closeScreen}
+        />
         {title !== undefined && (
           <AppText role="heading" variant="label" numberOfLines={2} className="flex-1 text-center">
             {title}

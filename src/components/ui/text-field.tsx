@@ -3,7 +3,6 @@ import { TextInput, View, type TextInputProps } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { TEXT_INPUT_THEME } from "@/components/ui/text-input-theme";
-import { useAnnouncement } from "@/hooks/use-announcement";
 import { commonText } from "@/i18n/en/common";
 
 interface TextFieldProps extends Omit<
@@ -14,23 +13,20 @@ interface TextFieldProps extends Omit<
   value: string;
   maxLength: number;
   isOptional?: boolean;
-  errorMessage?: string | null;
   /** The initial height of a multiline input. It grows with its text, then scrolls. */
   minHeight?: number;
 }
 
 const MAX_INPUT_HEIGHT = 240;
 
-/** A labelled input. With `multiline` it uses the serif face and shows a character count. */
+/** A labeled input. With `multiline` it uses the serif face and shows a character count. */
 export function TextField({
   label,
   isOptional = false,
-  errorMessage = null,
   minHeight = 54,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
-  useAnnouncement(errorMessage);
   const { multiline, value, maxLength } = inputProps;
   const borderClassName = isFocused ? "border-accent/60" : "border-accent/20";
 
@@ -40,9 +36,7 @@ export function TextField({
         {label}
         {isOptional && <AppText variant="caption"> {commonText.optional}</AppText>}
       </AppText>
-      <View
-        className={`rounded-control border bg-card/85 ${errorMessage === null ? borderClassName : "border-destructive"}`}
-      >
+      <View className={`rounded-control border bg-card/85 ${borderClassName}`}>
         <TextInput
           {...TEXT_INPUT_THEME}
           aria-label={label}
@@ -59,11 +53,6 @@ export function TextField({
           </AppText>
         )}
       </View>
-      {errorMessage !== null && (
-        <AppText role="alert" variant="caption" color="destructive">
-          {errorMessage}
-        </AppText>
-      )}
     </View>
   );
 }

@@ -10,6 +10,10 @@ export const anchorsText = {
   photo: "Photo",
   imageUnavailable: "This image can't be shown",
   formatSavedOn: (date: string): string => `Saved ${date}`,
+  formatUsage: (usedCount: number, limit: number): string =>
+    usedCount > limit
+      ? `All ${limit} free anchors used`
+      : `${usedCount} of ${limit} free anchors used`,
   empty: {
     title: "Add your first anchor",
     message:

@@ -88,7 +88,7 @@ export const insightsText = {
     formatBar: (hour: string, count: number): string => `${hour}: ${formatCount(count, "time")}`,
   },
   orbit: {
-    title: "Your distance",
+    title: "Your distance, all time",
     empty: "Start an Orbit, and your streaks appear here.",
     current: "Current streak",
     longest: "Longest streak",

@@ -44,8 +44,5 @@ export const premiumText = {
     nothingToRestore:
       "No earlier purchase was found. Check that you're signed in to the store account you used.",
   },
-  formatUsage: (usedCount: number, limit: number, noun: string): string =>
-    usedCount > limit
-      ? `All ${limit} free ${noun} used`
-      : `${usedCount} of ${limit} free ${noun} used`,
+  statusFailed: "Your Premium status didn't load.",
 } as const;

@@ -1,41 +1,41 @@
 import { migrateDatabase } from "@/lib/database/migrations";
 import { runInTransaction } from "@/lib/database/transaction";
-import { ignoreError } from "@/lib/errors/ignore-error";
-import type { Database, SqlConnection, SqlValue } from "@/types/services/database";
+import { createTaskQueue } from "@/lib/storage/create-task-queue";
+import type { Database, DatabaseFile, SqlConnection, SqlValue } from "@/types/services/database";
 
 /**
  * Opens and migrates the database on first use, so that a failure surfaces in the query that
  * needed it, and the next query tries again. Reads share the queue with transactions and
  * therefore never see uncommitted rows.
  */
-export function createDatabase(openConnection: () => Promise<SqlConnection>): Database {
-  let connection: SqlConnection | undefined;
+export function createDatabase(openFile: () => Promise<DatabaseFile>): Database {
+  const enqueueTask = createTaskQueue();
+  let file: DatabaseFile | undefined;
   let isMigrated = false;
-  let queueTail: Promise<unknown> = Promise.resolve();
 
   async function getConnection(): Promise<SqlConnection> {
-    connection ??= await openConnection();
+    file ??= await openFile();
     if (!isMigrated) {
       // Without secure_delete, the text of a deleted row stays in the file.
-      await connection.runScript("PRAGMA secure_delete = ON");
-      await migrateDatabase(connection);
+      await file.runScript("PRAGMA secure_delete = ON");
+      await migrateDatabase(file);
       isMigrated = true;
     }
-    return connection;
+    return file;
   }
 
-  function enqueueTask<Result>(
-    task: (connection: SqlConnection) => Promise<Result>,
-  ): Promise<Result> {
-    const result = queueTail.then(getConnection).then(task);
-    queueTail = result.catch(ignoreError);
-    return result;
+  async function deleteFile(): Promise<void> {
+    const fileToDelete = file ?? (await openFile());
+    file = undefined;
+    isMigrated = false;
+    await fileToDelete.closeAndDelete();
   }
 
   return {
     query: <Row>(sql: string, params?: SqlValue[]) =>
-      enqueueTask((connection) => connection.query<Row>(sql, params)),
-    runTransaction: (task) => enqueueTask((connection) => runInTransaction(connection, task)),
-    vacuum: () => enqueueTask((connection) => connection.runScript("VACUUM")),
+      enqueueTask(async () => (await getConnection()).query<Row>(sql, params)),
+    runTransaction: (task) =>
+      enqueueTask(async () => runInTransaction(await getConnection(), task)),
+    deleteFile: () => enqueueTask(deleteFile),
   };
 }

@@ -63,9 +63,3 @@ export function deleteRecord(
 ): Promise<void> {
   return transaction.run(`DELETE FROM ${table.name} WHERE id = ?`, [id]);
 }
-
-export async function deleteAllRecords(transaction: SqlConnection): Promise<void> {
-  for (const key of TABLE_KEYS) {
-    await transaction.run(`DELETE FROM ${tables[key].name}`);
-  }
-}

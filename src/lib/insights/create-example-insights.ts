@@ -11,6 +11,7 @@ export function createExampleInsights(): Insights {
   ]);
   return {
     totalEntryCount: 42,
+    unreadableCount: 0,
     isEarlyLook: false,
     moods: summarizeMoods(buckets, []),
     sosCountsByHour: [],

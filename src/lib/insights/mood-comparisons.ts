@@ -32,7 +32,7 @@ function compareGroups<Key>(
   buckets: MoodBucket[],
   keys: readonly Key[],
   getKey: (bucket: MoodBucket) => Key,
-  baselineKey?: Key,
+  isInBaseline: (bucket: MoodBucket, key: Key) => boolean,
 ): MoodComparison<Key> {
   const groups = keys
     .map((key) => ({
@@ -41,36 +41,42 @@ function compareGroups<Key>(
     }))
     .filter((group) => group.dayCount > 0);
 
-  // Without a group for baselineKey, each group is compared with all other days.
-  function getBaseline(key: Key): GroupStatistics {
-    return (
-      groups.find((group) => group.key === baselineKey) ??
-      calculateGroupStatistics(buckets.filter((bucket) => getKey(bucket) !== key))
-    );
-  }
-
-  const [strongest] = groups
-    .filter((group) => isPattern(group, getBaseline(group.key)))
-    .map(({ key, mean }) => ({ key, gap: mean - getBaseline(key).mean }))
+  const [largestGap] = groups
+    .flatMap((group) => {
+      const baseline = calculateGroupStatistics(
+        buckets.filter((bucket) => isInBaseline(bucket, group.key)),
+      );
+      return isPattern(group, baseline) ? { key: group.key, gap: group.mean - baseline.mean } : [];
+    })
     .sort((left, right) => Math.abs(right.gap) - Math.abs(left.gap));
 
-  if (!strongest) {
+  if (!largestGap) {
     return { groups, pattern: null };
   }
   return {
     groups,
-    pattern: { key: strongest.key, direction: strongest.gap > 0 ? "higher" : "lower" },
+    pattern: { key: largestGap.key, direction: largestGap.gap > 0 ? "higher" : "lower" },
   };
 }
 
 export function compareWeekdays(buckets: MoodBucket[]): MoodComparison<number> {
-  return compareGroups(buckets, listWeekdayIndexes(0), (bucket) => bucket.weekdayIndex);
+  return compareGroups(
+    buckets,
+    listWeekdayIndexes(0),
+    (bucket) => bucket.weekdayIndex,
+    (bucket, weekdayIndex) => bucket.weekdayIndex !== weekdayIndex,
+  );
 }
 
 export function compareInteractions(buckets: MoodBucket[]): InteractionComparison {
   const hasNoContactDays = buckets.some((bucket) => bucket.interaction === "none");
+
+  function isInBaseline(bucket: MoodBucket, interaction: Interaction): boolean {
+    return hasNoContactDays ? bucket.interaction === "none" : bucket.interaction !== interaction;
+  }
+
   return {
-    ...compareGroups(buckets, INTERACTIONS, (bucket) => bucket.interaction, "none"),
+    ...compareGroups(buckets, INTERACTIONS, (bucket) => bucket.interaction, isInBaseline),
     baseline: hasNoContactDays ? "noContactDays" : "otherDays",
   };
 }

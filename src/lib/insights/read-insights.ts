@@ -39,6 +39,8 @@ export interface MoodInsights {
 export interface Insights {
   /** The number of entries in all of history, whatever the range. */
   totalEntryCount: number;
+  /** The entries in the range that no figure includes. */
+  unreadableCount: number;
   isEarlyLook: boolean;
   /** Null when the range holds fewer than REQUIRED_ENTRY_COUNT entries. */
   moods: MoodInsights | null;
@@ -72,8 +74,10 @@ export async function readInsights(
   const firstDate =
     range === "allTime" ? MINIMUM_DATE : addCalendarDays(currentDate, 1 - RANGE_DAY_COUNTS[range]);
   const buckets = await listMoodBuckets(reader, firstDate);
+  const rowCount = await countRecords(reader, tables.moodEntries, "WHERE date >= ?", [firstDate]);
   return {
     totalEntryCount: await countRecords(reader, tables.moodEntries, "WHERE mood BETWEEN 1 AND 5"),
+    unreadableCount: rowCount - countDays(buckets),
     isEarlyLook: countDays(buckets) < EARLY_LOOK_ENTRY_LIMIT,
     moods: summarizeMoods(buckets, await countLowMoodTags(reader, firstDate)),
     sosCountsByHour: await countSosSessionsByHour(reader, firstDate),

@@ -2,8 +2,8 @@ const DIALOG_GRACE_PERIOD_MS = 60_000;
 
 export interface LockState {
   isLocked: boolean;
-  /** The system dialogs that the app has opened. On Android each one moves it to the background. */
-  openDialogCount: number;
+  /** True while the app waits for a system dialog, which on Android moves it to the background. */
+  isDialogOpen: boolean;
   /** When such a dialog moved the unlocked app to the background, or null outside a grace period. */
   graceStartMs: number | null;
 }
@@ -14,7 +14,7 @@ export type LockEvent =
 
 export const INITIAL_LOCK_STATE: LockState = {
   isLocked: true,
-  openDialogCount: 0,
+  isDialogOpen: false,
   graceStartMs: null,
 };
 
@@ -26,13 +26,13 @@ function isWithinGracePeriod(startMs: number, currentTimeMs: number): boolean {
 export function getNextLockState(state: LockState, event: LockEvent): LockState {
   switch (event.type) {
     case "dialogOpened":
-      return { ...state, openDialogCount: state.openDialogCount + 1 };
+      return { ...state, isDialogOpen: true };
     case "dialogClosed":
-      return { ...state, openDialogCount: state.openDialogCount - 1 };
+      return { ...state, isDialogOpen: false };
     case "unlocked":
       return { ...state, isLocked: false };
     case "background":
-      if (state.isLocked || state.openDialogCount === 0) {
+      if (state.isLocked || !state.isDialogOpen) {
         return { ...state, isLocked: true, graceStartMs: null };
       }
       return { ...state, graceStartMs: state.graceStartMs ?? event.timeMs };

@@ -37,3 +37,9 @@ it("resets the failure count on the correct PIN", async () => {
 it("reports an absent PIN as unreadable", async () => {
   await expect(verifyPin(await createTestServices(), PIN)).rejects.toThrow(UnreadableDataError);
 });
+
+it("accepts the correct PIN when the failure count cannot be reset", async () => {
+  const services = await createServicesAfterFailures(1);
+  services.faults.failWrite(0);
+  expect(await verifyPin(services, PIN)).toBe(true);
+});

@@ -70,7 +70,8 @@ export async function verifyPin(
     return false;
   }
   if (record.failedAttemptCount > 0) {
-    await savePin(secureStorage, pin);
+    // A failed reset of the count must not reject the correct PIN.
+    await savePin(secureStorage, pin).catch(ignoreError);
   }
   return true;
 }

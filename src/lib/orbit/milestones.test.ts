@@ -8,9 +8,12 @@ it.each([
   [180, 365, 0],
   [365, 730, 0],
   [803, 1095, 0.2],
-])("after %d days heads for day %i with progress %d", (elapsedDays, nextDayCount, progress) => {
-  expect(calculateMilestoneProgress(elapsedDays * DAY_MS)).toMatchObject({
-    nextDayCount,
-    progress,
-  });
-});
+])(
+  "after %d days returns nextDayCount %i with progress %d",
+  (elapsedDays, nextDayCount, progress) => {
+    expect(calculateMilestoneProgress(elapsedDays * DAY_MS)).toMatchObject({
+      nextDayCount,
+      progress,
+    });
+  },
+);

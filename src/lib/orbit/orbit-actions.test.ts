@@ -31,7 +31,7 @@ const NEW_ORBIT: NewOrbit = {
   sealMethod: "hold",
 };
 
-it("admits one of two concurrent orbits on the free tier", async () => {
+it("inserts one of two concurrent orbits on the free tier", async () => {
   const services = await createTestServices();
   const statuses = await Promise.all(
     buildList(2, () => createOrbit(services, NEW_ORBIT, FREE_TIER)),

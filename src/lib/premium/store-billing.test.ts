@@ -21,7 +21,7 @@ function createNativeStore(
 ): NativeStore {
   return {
     getPrice: () => Promise.resolve("$14.99"),
-    purchase: () => Promise.resolve({ status: "cancelled", purchases: [] }),
+    purchase: () => Promise.resolve({ status: "canceled", purchases: [] }),
     queryPurchases: () =>
       purchaseList instanceof Error ? Promise.reject(purchaseList) : Promise.resolve(purchaseList),
     ...overrides,
@@ -82,7 +82,7 @@ describe("the cached entitlement", () => {
 
   it.each([
     ["off", "synced"],
-    ["unchanged", "cancelled"],
+    ["unchanged", "canceled"],
   ] as const)(
     "is %s when an iOS restore finds nothing and its sync is %s",
     async (expectedEffect, syncStatus) => {
@@ -135,7 +135,7 @@ it.each([
   expect(acknowledge).toHaveBeenCalledTimes(expectedCount);
 });
 
-it("grants a purchase whose acknowledgement fails", async () => {
+it("grants a purchase whose acknowledgment fails", async () => {
   const nativeStore = createNativeStore(
     { purchases: [buildPurchase("purchased", false)] },
     { acknowledge: () => Promise.reject(new Error("responseCode 2")) },

@@ -62,8 +62,8 @@ export function createStoreBilling(nativeStore: NativeStore | null): Billing {
 
     restore: async () => {
       const syncStatus = await getStore().sync?.();
-      if (syncStatus === "cancelled") {
-        return { status: "cancelled" };
+      if (syncStatus === "canceled") {
+        return { status: "canceled" };
       }
       return queryOwnership({ isSynced: syncStatus === "synced" });
     },

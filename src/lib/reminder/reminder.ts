@@ -1,5 +1,6 @@
 import { reminderText } from "@/i18n/en/reminder";
 import { readSettings, writeSetting } from "@/lib/settings/settings";
+import { createTaskQueue } from "@/lib/storage/create-task-queue";
 import type { Services } from "@/types/services";
 import type { Notifications } from "@/types/services/notifications";
 
@@ -21,8 +22,7 @@ function scheduleReminder(
   });
 }
 
-/** Makes the schedule match the stored setting. Android does not reschedule after a time-zone change. */
-export async function syncReminder({
+async function scheduleStoredReminder({
   notifications,
   settingsStorage,
 }: ReminderServices): Promise<void> {
@@ -30,16 +30,26 @@ export async function syncReminder({
   await scheduleReminder(notifications, reminderTime);
 }
 
+// The return from the permission dialog starts a sync while setReminder is running.
+const enqueueTask = createTaskQueue();
+
+/** Makes the schedule match the stored setting. Android does not reschedule after a time-zone change. */
+export function syncReminder(services: ReminderServices): Promise<void> {
+  return enqueueTask(() => scheduleStoredReminder(services));
+}
+
 /** A `reminderTime` of null turns the reminder off. The schedule and the setting change together. */
-export async function setReminder(
+export function setReminder(
   services: ReminderServices,
   reminderTime: string | null,
 ): Promise<void> {
-  await scheduleReminder(services.notifications, reminderTime);
-  try {
-    await writeSetting(services.settingsStorage, "reminderTime", reminderTime);
-  } catch (error) {
-    await syncReminder(services);
-    throw error;
-  }
+  return enqueueTask(async () => {
+    await scheduleReminder(services.notifications, reminderTime);
+    try {
+      await writeSetting(services.settingsStorage, "reminderTime", reminderTime);
+    } catch (error) {
+      await scheduleStoredReminder(services);
+      throw error;
+    }
+  });
 }

@@ -23,7 +23,7 @@ export function getVisibleDates(currentDate: CalendarDate, { isPremium }: Tier):
   };
 }
 
-/** A date after today stays open when it has an entry, as happens after travelling west. */
+/** A date after today stays open when it has an entry, as happens after traveling west. */
 export function getDateAccess(
   date: CalendarDate,
   { earliestDate, currentDate }: VisibleDates,

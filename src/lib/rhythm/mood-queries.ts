@@ -27,7 +27,7 @@ export function listMoodEntries(
   ]);
 }
 
-/** Newest first. There is no upper bound, because travelling west can leave an entry dated tomorrow. */
+/** Newest first. There is no upper bound, because traveling west can leave an entry dated tomorrow. */
 export function listMoodHistory(
   reader: SqlReader,
   earliestDate: CalendarDate,

@@ -68,3 +68,10 @@ it("keeps the lock whenever the deletion fails", async () => {
     return services.faults;
   });
 });
+
+it("replaces a database that can no longer be read", async () => {
+  const services = await createUsedServices();
+  services.sqlite.run("DROP TABLE anchors");
+  await deleteAllData(services);
+  expect(await readUserData(services)).toEqual({ ...createEmptyRecordSet(), images: {} });
+});

@@ -1,4 +1,3 @@
-import { deleteAllRecords } from "@/lib/database/write-records";
 import { disableLock } from "@/lib/lock/pin";
 import { deleteSetting, SETTING_NAMES } from "@/lib/settings/settings";
 import { deleteUnusedFiles } from "@/lib/storage/delete-unused-files";
@@ -7,9 +6,8 @@ import type { Services } from "@/types/services";
 /** Deletes everything but the entitlement. After a failure, running it again completes the deletion. */
 export async function deleteAllData(services: Services): Promise<void> {
   const { database, notifications, settingsStorage } = services;
-  await database.runTransaction(deleteAllRecords);
+  await database.deleteFile();
   await deleteUnusedFiles(services);
-  await database.vacuum();
   await notifications.cancelDaily();
   for (const name of SETTING_NAMES.filter((name) => name !== "isLockEnabled")) {
     await deleteSetting(settingsStorage, name);

@@ -79,7 +79,7 @@ it("imports beyond the free limits", async () => {
   expect(await readTable(services, "anchors")).toHaveLength(10);
 });
 
-it("changes neither the settings nor the entitlement", async () => {
+it("writes to no key-value store, whatever the file claims", async () => {
   const services = await createTestServices();
   await importFromText(
     services,

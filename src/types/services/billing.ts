@@ -2,7 +2,7 @@
 export type Ownership =
   { status: "owned"; purchaseToken: string } | { status: "not_owned" | "pending" | "unknown" };
 
-export type StoreResult = Ownership | { status: "cancelled" | "refused" };
+export type StoreResult = Ownership | { status: "canceled" | "refused" };
 
 /** Each method rejects, or reports "unknown", when the store is unreachable. */
 export interface Billing {

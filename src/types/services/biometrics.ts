@@ -1,5 +1,5 @@
-/** "unavailable" covers no sensor, no enrolment, a lockout and every other failure. */
-export type BiometricResult = "success" | "cancelled" | "unavailable";
+/** "unavailable" covers no sensor, no enrollment, a lockout and every other failure. */
+export type BiometricResult = "success" | "canceled" | "unavailable";
 
 export interface Biometrics {
   authenticate: (prompt: {

@@ -11,12 +11,16 @@ export interface SqlConnection extends SqlReader {
   runScript: (sql: string) => Promise<void>;
 }
 
+export interface DatabaseFile extends SqlConnection {
+  closeAndDelete: () => Promise<void>;
+}
+
 /** One connection whose reads and transactions run strictly one after another. */
 export interface Database extends SqlReader {
   /** Inside `task`, use only `transaction`: a call on the Database would wait for `task` forever. */
   runTransaction: <Result>(
     task: (transaction: SqlConnection) => Promise<Result>,
   ) => Promise<Result>;
-  /** Rebuilds the file without its free pages. */
-  vacuum: () => Promise<void>;
+  /** Works on a corrupt or newer file too. The next use creates an empty database. */
+  deleteFile: () => Promise<void>;
 }

@@ -16,12 +16,12 @@ export interface NativePurchaseList {
 export interface NativeStore {
   getPrice: (productId: string) => Promise<string>;
   purchase: (productId: string) => Promise<{
-    status: "completed" | "already_owned" | "pending" | "cancelled" | "refused";
+    status: "completed" | "already_owned" | "pending" | "canceled" | "refused";
     purchases: NativePurchase[];
   }>;
   queryPurchases: (productId: string) => Promise<NativePurchaseList>;
   /** Android only. The iOS module finishes each verified transaction itself. */
   acknowledge?: (token: string) => Promise<void>;
   /** iOS only: AppStore.sync(). */
-  sync?: () => Promise<"synced" | "cancelled">;
+  sync?: () => Promise<"synced" | "canceled">;
 }

@@ -10,7 +10,7 @@ export interface PickedPhoto {
 }
 
 export type PhotoPickResult =
-  { status: "picked"; photo: PickedPhoto } | { status: "cancelled" | "denied" };
+  { status: "picked"; photo: PickedPhoto } | { status: "canceled" | "denied" };
 
 export interface PhotoLibrary {
   pickPhoto: () => Promise<PhotoPickResult>;

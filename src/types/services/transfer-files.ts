@@ -14,7 +14,7 @@ export interface TransferFiles {
   createExportFile: (fileName: string) => Promise<ExportFile>;
   /** Resolves to null when the user cancels. */
   pickImportFile: () => Promise<ImportFile | null>;
-  /** Spares the export file, which an Android share target can still be reading. */
+  /** Does not delete the export file, which an Android share target can still be reading. */
   deleteImportFile: () => Promise<void>;
   deleteTemporaryFiles: () => Promise<void>;
 }

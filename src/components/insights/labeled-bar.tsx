@@ -4,14 +4,14 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { ProgressBar } from "@/components/ui/progress-bar";
 
-interface LabelledBarProps {
+interface LabeledBarProps {
   label: string;
   value: string;
   progress: number;
   fillColor: string;
 }
 
-export function LabelledBar({ label, value, progress, fillColor }: LabelledBarProps): ReactNode {
+export function LabeledBar({ label, value, progress, fillColor }: LabeledBarProps): ReactNode {
   return (
     <View accessible className="gap-1.5">
       <View className="flex-row gap-2">
