@@ -12,6 +12,7 @@ import { SwipeArea } from "@/components/onboarding/swipe-area";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { ErrorNotice } from "@/components/ui/error-notice";
 import { ScreenFooter } from "@/components/ui/screen-footer";
 import { ScreenFrame } from "@/components/ui/screen-frame";
@@ -54,6 +55,7 @@ export default function OnboardingScreen(): ReactNode {
           <Button label={commonText.next} onPress={() => changePage(1)} />
         )}
       </ScreenFooter>
+      <DoubleTapGuard key={topic} />
     </ScreenFrame>
   );
 }

@@ -6,6 +6,7 @@ import { BreathingStep } from "@/components/sos/breathing-step";
 import { CheckInStep } from "@/components/sos/check-in-step";
 import { GroundingStep } from "@/components/sos/grounding-step";
 import { SosHeader } from "@/components/sos/sos-header";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { Sheet } from "@/components/ui/sheet";
 import { useSosRun } from "@/hooks/use-sos";
@@ -35,6 +36,7 @@ export default function SosScreen(): ReactNode {
           <CrisisLines />
         </Sheet>
       )}
+      <DoubleTapGuard key={step} />
     </ScreenFrame>
   );
 }

@@ -11,6 +11,6 @@ module.exports = {
   userInterfaceStyle,
   backgroundColor,
   platforms: [...platforms, "web"],
-  web: { output: "single" },
+  web: { output: "single", favicon: "../assets/icon.png" },
   plugins: [["expo-router", { sitemap: false }]],
 };

@@ -67,7 +67,7 @@ it("2. opens the paywall when a free user with 3 anchors taps Add", async () => 
     records: { anchors: buildList(3, () => buildTextAnchor()) },
   });
   await pressButtons("Add");
-  expect(screen.getByText("You've filled your 3 free Anchors.")).toBeOnTheScreen();
+  expect(screen.getByText("You've filled your 3 free anchors.")).toBeOnTheScreen();
   expect(await readTable(services, "anchors")).toHaveLength(3);
 });
 
@@ -144,7 +144,7 @@ it("6. records a 2-day attempt after contact, and restarts at 0d", async () => {
 it("7. opens the paywall when a free user with an active orbit taps New orbit", async () => {
   await renderApp("/orbit", { records: { orbits: [buildOrbit()] } });
   await pressButtons("New orbit");
-  expect(screen.getByText("The free version runs 1 Orbit at a time.")).toBeOnTheScreen();
+  expect(screen.getByText("The free version runs 1 orbit at a time.")).toBeOnTheScreen();
 });
 
 it("8. keeps one entry for today when the mood is saved again", async () => {

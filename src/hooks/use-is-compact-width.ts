@@ -1,6 +1,6 @@
 import { useWindowDimensions } from "react-native";
 
-const COMPACT_WIDTH = 360;
+const COMPACT_WIDTH = 375;
 
 /** True on the narrowest phones, where titles and the SOS button use their smaller size. */
 export function useIsCompactWidth(): boolean {

@@ -17,7 +17,7 @@ import {
   restartFromNow,
   type NewOrbit,
 } from "@/lib/orbit/orbit-actions";
-import { findLongestRunningOrbit, listOrbitAttempts, listOrbits } from "@/lib/orbit/orbit-queries";
+import { findPrimaryOrbit, listOrbitAttempts, listOrbits } from "@/lib/orbit/orbit-queries";
 import { calculateElapsedMs } from "@/lib/orbit/orbit-time";
 import { floorDuration, SECOND_MS } from "@/lib/time/durations";
 import type { Orbit, OrbitAttempt } from "@/types/orbit";
@@ -28,11 +28,11 @@ export function useOrbits(): UseQueryResult<RecordList<Orbit>> {
   return useQuery({ queryKey: [...queryKeys.orbits, "list"], queryFn: () => listOrbits(database) });
 }
 
-export function useLongestRunningOrbit(): UseQueryResult<Orbit | null> {
+export function usePrimaryOrbit(): UseQueryResult<Orbit | null> {
   const { database } = useServices();
   return useQuery({
-    queryKey: [...queryKeys.orbits, "longestRunning"],
-    queryFn: () => findLongestRunningOrbit(database),
+    queryKey: [...queryKeys.orbits, "primary"],
+    queryFn: () => findPrimaryOrbit(database),
   });
 }
 

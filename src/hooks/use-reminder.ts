@@ -7,7 +7,7 @@ import {
 } from "@tanstack/react-query";
 import { useNavigation } from "expo-router";
 import { CommonActions } from "expo-router/react-navigation";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 
 import { queryKeys } from "@/hooks/query-keys";
 import { useForegroundEffect } from "@/hooks/use-app-state";
@@ -57,11 +57,17 @@ export function useReminderSync(): void {
 export function useOpenRhythmOnReminderTap(): void {
   const { notifications } = useServices();
   const navigation = useNavigation();
+  const [tapCount, setTapCount] = useState(0);
+
   useEffect(
-    () =>
-      notifications.addTapListener(() =>
-        navigation.dispatch(CommonActions.navigate("(tabs)", { screen: "rhythm" }, { pop: true })),
-      ),
-    [navigation, notifications],
+    () => notifications.addTapListener(() => setTapCount((count) => count + 1)),
+    [notifications],
   );
+
+  // A separate effect, because the launch tap is reported before the navigators have mounted.
+  useEffect(() => {
+    if (tapCount > 0) {
+      navigation.dispatch(CommonActions.navigate("(tabs)", { screen: "rhythm" }, { pop: true }));
+    }
+  }, [navigation, tapCount]);
 }

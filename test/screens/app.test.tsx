@@ -68,6 +68,12 @@ describe("Home", () => {
     expect(screen.getByText("5d 0h 0m")).toBeOnTheScreen();
   });
 
+  it("leads to a paused orbit when none is active", async () => {
+    await renderApp("/", { records: { orbits: [buildOrbit({ status: "ended" })] } });
+    await pressButtons("Paused");
+    expect(getControl("button", "Start again")).toBeOnTheScreen();
+  });
+
   it("shows neither the label nor the intention of an orbit", async () => {
     await renderApp("/", {
       records: { orbits: [buildOrbit({ label: "secret label", intention: "secret intention" })] },

@@ -167,6 +167,16 @@ describe("the offer to log yesterday", () => {
     expect(screen.queryByText(/Log yesterday/)).toBeNull();
   });
 
+  it("moves a begun note to yesterday", async () => {
+    const services = await renderAt("2027-01-08T02:00:00Z", "UTC");
+    await typeNote("2027-01-08", "A long evening");
+    await pressButtons(/Log yesterday/);
+    await saveMood("Low");
+    expect(await readTable(services, "moodEntries")).toMatchObject([
+      { date: "2027-01-07", note: "A long evening" },
+    ]);
+  });
+
   it("is absent when yesterday is logged", async () => {
     await renderAt("2027-01-09T02:00:00Z", "UTC", { records: { moodEntries: [buildMoodEntry()] } });
     expect(screen.queryByText(/Log yesterday/)).toBeNull();

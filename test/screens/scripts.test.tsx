@@ -87,7 +87,7 @@ describe("with 3 user scripts on the free tier", () => {
     "opens the paywall for %j",
     async (buttonNames) => {
       await pressButtons(...buttonNames);
-      expect(screen.getByText("You've written your 3 free Scripts.")).toBeOnTheScreen();
+      expect(screen.getByText("You've written your 3 free scripts.")).toBeOnTheScreen();
     },
   );
 

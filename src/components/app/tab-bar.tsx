@@ -8,6 +8,7 @@ import { SosButton } from "@/components/ui/sos-button";
 import { useIsCompactWidth } from "@/hooks/use-is-compact-width";
 import { useScreenInsets } from "@/hooks/use-screen-insets";
 import { commonText } from "@/i18n/en/common";
+import { hideToast } from "@/store/toast-store";
 
 const TABS = [
   { routeName: "index", icon: "home" },
@@ -21,6 +22,14 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const insets = useScreenInsets();
   const isCompact = useIsCompactWidth();
   const activeRouteName = state.routes[state.index]?.name;
+
+  function selectTab(routeName: string): void {
+    const target = state.routes.find((route) => route.name === routeName)?.key;
+    // On this event, the list of the active tab scrolls to its top.
+    navigation.emit({ type: "tabPress", target, canPreventDefault: true });
+    navigation.navigate(routeName);
+    hideToast();
+  }
 
   return (
     <View
@@ -40,7 +49,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
               role="tab"
               aria-label={commonText.tabs[routeName]}
               aria-selected={isActive}
-              onPress={() => navigation.navigate(routeName)}
+              onPress={() => selectTab(routeName)}
               className={`flex-1 items-center justify-center gap-0.5 rounded-full active:pressed ${isActive ? "bg-accent/15" : "bg-transparent"}`}
             >
               <Icon name={isActive ? icon : `${icon}-outline`} color={color} />

@@ -15,7 +15,7 @@ const RESERVED_HEIGHT = 480;
 export function SosSphereButton(): ReactNode {
   const { height } = useWindowDimensions();
   const insets = useScreenInsets();
-  const size = clampNumber(height - insets.top - insets.bottom - RESERVED_HEIGHT, 220, 400);
+  const size = clampNumber(height - insets.top - insets.bottom - RESERVED_HEIGHT, 184, 400);
 
   return (
     <Pressable

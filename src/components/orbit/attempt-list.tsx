@@ -6,18 +6,25 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { useDateFormatter } from "@/hooks/use-date-formatter";
+import { useElapsedMs } from "@/hooks/use-orbit";
 import { formatShortDuration } from "@/i18n/en/format-duration";
 import { orbitText } from "@/i18n/en/orbit";
-import { calculateAttemptMs } from "@/lib/orbit/orbit-time";
-import type { OrbitAttempt } from "@/types/orbit";
+import { calculateAttemptMs, calculateLongestMs } from "@/lib/orbit/orbit-time";
+import { MINUTE_MS } from "@/lib/time/durations";
+import type { Orbit, OrbitAttempt } from "@/types/orbit";
 
 const COLLAPSED_ATTEMPT_COUNT = 4;
 
-export function AttemptList({ attempts }: { attempts: OrbitAttempt[] }): ReactNode {
+interface AttemptListProps {
+  orbit: Orbit;
+  attempts: OrbitAttempt[];
+}
+
+export function AttemptList({ orbit, attempts }: AttemptListProps): ReactNode {
   const { formatDay, formatInstant } = useDateFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleAttempts = isExpanded ? attempts : attempts.slice(0, COLLAPSED_ATTEMPT_COUNT);
-  const longestAttemptMs = Math.max(1, ...attempts.map(calculateAttemptMs));
+  const longestMs = Math.max(1, calculateLongestMs(orbit, useElapsedMs(orbit, MINUTE_MS)));
 
   return (
     <Card className="gap-2.5 p-4">
@@ -30,7 +37,7 @@ export function AttemptList({ attempts }: { attempts: OrbitAttempt[] }): ReactNo
             {formatInstant(attempt.startAt, "monthDay")} – {formatDay(attempt.endAt)}
           </AppText>
           <View className="flex-[3]">
-            <ProgressBar progress={calculateAttemptMs(attempt) / longestAttemptMs} />
+            <ProgressBar progress={calculateAttemptMs(attempt) / longestMs} />
           </View>
           <AppText variant="smallLabel" className="min-w-14 text-right">
             {formatShortDuration(calculateAttemptMs(attempt))}

@@ -21,7 +21,7 @@ export function OrbitDetail({ orbit }: { orbit: Orbit }): ReactNode {
           {({ records: attempts, unreadableCount }) => (
             <>
               <OrbitSummary orbit={orbit} attempts={attempts} />
-              {attempts.length > 0 && <AttemptList attempts={attempts} />}
+              {attempts.length > 0 && <AttemptList orbit={orbit} attempts={attempts} />}
               <UnreadableNotice count={unreadableCount} />
               <OrbitControls orbit={orbit} />
             </>

@@ -19,8 +19,9 @@ import { createMoodDraft, type MoodDraft } from "@/lib/rhythm/mood-draft";
 import type { CalendarDate } from "@/types/fields";
 
 interface PendingEdit {
-  /** The date on which the edit began. It does not move at midnight. */
+  /** The date of the entry. It does not move at midnight. */
   date: CalendarDate;
+  lastChangedOn: CalendarDate;
   changes: Partial<MoodDraft>;
 }
 
@@ -29,7 +30,7 @@ export function TodaySection({ currentDate }: { currentDate: CalendarDate }): Re
   const { formatCalendarDate } = useDateFormatter();
   const [edit, setEdit] = useState<PendingEdit | null>(null);
   // An edit without changes does not pin its date.
-  if (edit && edit.date !== currentDate && Object.keys(edit.changes).length === 0) {
+  if (edit && edit.lastChangedOn !== currentDate && Object.keys(edit.changes).length === 0) {
     setEdit(null);
   }
   const date = edit?.date ?? currentDate;
@@ -42,7 +43,15 @@ export function TodaySection({ currentDate }: { currentDate: CalendarDate }): Re
       : rhythmText.formatDayQuestion(formatCalendarDate(date, "weekday"));
 
   function applyChanges(changes: Partial<MoodDraft>): void {
-    setEdit((previousEdit) => ({ date, changes: { ...previousEdit?.changes, ...changes } }));
+    setEdit((previousEdit) => ({
+      date,
+      lastChangedOn: currentDate,
+      changes: { ...previousEdit?.changes, ...changes },
+    }));
+  }
+
+  function moveFormToDate(targetDate: CalendarDate): void {
+    setEdit({ date: targetDate, lastChangedOn: currentDate, changes: edit?.changes ?? {} });
   }
 
   return (
@@ -58,7 +67,9 @@ export function TodaySection({ currentDate }: { currentDate: CalendarDate }): Re
           />
         }
       />
-      {date === currentDate && <YesterdayOffer currentDate={currentDate} />}
+      {date === currentDate && (
+        <YesterdayOffer currentDate={currentDate} onAccept={moveFormToDate} />
+      )}
       {error && <RetryNotice message={rhythmText.entryFailed} onRetry={refetch} />}
       {isFormOpen && (
         <>

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -13,7 +12,12 @@ import type { CalendarDate } from "@/types/fields";
 
 const OFFER_END_HOUR = 4;
 
-export function YesterdayOffer({ currentDate }: { currentDate: CalendarDate }): ReactNode {
+interface YesterdayOfferProps {
+  currentDate: CalendarDate;
+  onAccept: (previousDate: CalendarDate) => void;
+}
+
+export function YesterdayOffer({ currentDate, onAccept }: YesterdayOfferProps): ReactNode {
   const isWithinOfferHours = useClockValue(
     (clock) => getCurrentHour(clock) < OFFER_END_HOUR,
     MINUTE_MS,
@@ -29,7 +33,7 @@ export function YesterdayOffer({ currentDate }: { currentDate: CalendarDate }): 
       <Chip
         icon="moon-outline"
         label={rhythmText.logYesterday}
-        onPress={() => router.navigate(`/rhythm/${previousDate}`)}
+        onPress={() => onAccept(previousDate)}
       />
     </View>
   );

@@ -27,6 +27,14 @@ export function ScriptDetail({ script }: { script: LibraryScript }): ReactNode {
       <ScrollBody>
         <PageHeader overline={scriptsText.formatCategory(category)} title={title} />
         {note !== undefined && <AppText className="-mt-2">{note}</AppText>}
+        {/* A locked script omits the note, because crisis text must not appear beside an upsell. */}
+        {!isLocked && needsSafetyNote(script) && (
+          <Notice
+            icon="shield-checkmark-outline"
+            message={scriptsText.safetyNote}
+            action={{ label: crisisText.screenTitle, onPress: openCrisisHelp }}
+          />
+        )}
         {isLocked ? (
           <Card className="items-center gap-3 px-5 py-12">
             <Icon name="lock-closed" size={30} color="premium" />
@@ -36,14 +44,6 @@ export function ScriptDetail({ script }: { script: LibraryScript }): ReactNode {
           <Card gradient="violetCard" className="p-5">
             <AppText variant={isCompact ? "note" : "quote"}>{body}</AppText>
           </Card>
-        )}
-        {/* A locked script omits the note, because crisis text must not appear beside an upsell. */}
-        {!isLocked && needsSafetyNote(script) && (
-          <Notice
-            icon="shield-checkmark-outline"
-            message={scriptsText.safetyNote}
-            action={{ label: crisisText.screenTitle, onPress: openCrisisHelp }}
-          />
         )}
       </ScrollBody>
       <ScreenFooter>

@@ -20,7 +20,7 @@ export function OutcomePicker({ value, onChange }: OutcomePickerProps): ReactNod
           role="radio"
           aria-checked={outcome === value}
           onPress={() => onChange(outcome)}
-          className="min-h-control min-w-20 grow items-center justify-center overflow-hidden rounded-control border border-accent/20 bg-accent/10 px-2 active:pressed"
+          className="min-h-control min-w-[31%] grow items-center justify-center overflow-hidden rounded-control border border-accent/20 bg-accent/10 px-1 active:pressed"
         >
           {outcome === value && <GradientFill name="primary" />}
           <AppText variant="label" color={outcome === value ? "inverse" : "strong"}>

@@ -28,6 +28,7 @@ export function ImportSummaryStep({ summary }: { summary: ImportSummary }): Reac
       )}
       {skippedCount > 0 && <Notice message={text.formatSkipped(skippedCount)} />}
       {hasAdditions && <SectionCountList counts={addedCounts} />}
+      <Notice message={text.notMoved} />
     </TransferStep>
   );
 }

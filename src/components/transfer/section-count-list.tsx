@@ -24,17 +24,18 @@ const SECTION_ICONS: Record<ExportSection, IconName> = {
 };
 
 export function SectionCountList({ counts }: { counts: SectionCounts }): ReactNode {
+  const sections = EXPORT_SECTIONS.filter((section) => counts[section] > 0);
+
   return (
     <Card className="gap-3 p-5">
-      {EXPORT_SECTIONS.map((section) => (
+      {sections.map((section) => (
         <View key={section} accessible className="flex-row items-center gap-3">
           <Icon name={SECTION_ICONS[section]} size={20} />
           <AppText className="flex-1">{transferText.sections[section]}</AppText>
-          <AppText variant="label" color={counts[section] > 0 ? "strong" : "muted"}>
-            {formatNumber(counts[section])}
-          </AppText>
+          <AppText variant="label">{formatNumber(counts[section])}</AppText>
         </View>
       ))}
+      {sections.length === 0 && <AppText className="text-center">{transferText.noRecords}</AppText>}
     </Card>
   );
 }

@@ -45,7 +45,7 @@ export function AppText({
   const variantStyle: VariantStyle = VARIANTS[variant];
   return (
     <Text
-      className={`${variantStyle.className} ${className}`}
+      className={`min-w-0 ${variantStyle.className} ${className}`}
       style={[
         { color: colors[color ?? variantStyle.color] },
         variant === "timer" && { fontVariant: ["tabular-nums"] },

@@ -3,6 +3,7 @@ import { useContext, type ReactNode } from "react";
 import { Modal, Pressable, ScrollView, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { IconButton } from "@/components/ui/icon-button";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { ContentHiddenContext } from "@/hooks/use-is-screen-visible";
@@ -68,6 +69,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           </ScrollView>
         </View>
       </View>
+      <DoubleTapGuard key={title} />
     </Modal>
   );
 }

@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { useScrollToTop } from "expo-router";
+import { useRef, type ReactNode } from "react";
 
 import { EdgeFade } from "@/components/ui/edge-fade";
 import { CONTENT_PADDING } from "@/components/ui/scroll-body";
@@ -9,9 +10,13 @@ const SCROLL_ANCHORING = { disabled: true };
 
 /** The virtualized counterpart of ScrollBody. */
 export function VirtualList<Item>(listProps: FlashListProps<Item>): ReactNode {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+
   return (
     <>
       <FlashList
+        ref={listRef}
         contentContainerStyle={CONTENT_PADDING}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={SCROLL_ANCHORING}

@@ -84,7 +84,7 @@ export const insightsText = {
     formatTotal: (totalCount: number): string =>
       `You opened SOS ${formatCount(totalCount, "time")}.`,
     formatPeak: (hour: string, count: number): string =>
-      `The busiest hour began at ${hour}, with ${formatNumber(count)}.`,
+      `Most often it was around ${hour} (${formatCount(count, "time")}).`,
     formatBar: (hour: string, count: number): string => `${hour}: ${formatCount(count, "time")}`,
   },
   orbit: {

@@ -10,7 +10,7 @@ export const onboardingText = {
   privacy: {
     title: "What you write stays on this phone",
     message:
-      "No account, no ads, no cloud backup. A new phone gets your data only through an export that you make.",
+      "No account, no ads, no cloud backup. A new phone gets your data only when you export and import it in Settings.",
   },
   disclaimer: {
     title: "Here for you, but not therapy",

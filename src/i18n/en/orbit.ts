@@ -40,7 +40,7 @@ export const orbitText = {
   formatShowAll: (attemptCount: number): string => `Show all ${attemptCount}`,
   formatMilestone,
   formatTimeToMilestone: (duration: string, dayCount: number): string =>
-    `${duration} to ${formatMilestone(dayCount)}`,
+    `${duration} to ${dayCount === 1 ? "your first day" : formatMilestone(dayCount)}`,
   formatDateTime: (date: string, time: string): string => `${date} at ${time}`,
   form: {
     intention: "Your intention",

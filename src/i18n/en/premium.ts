@@ -3,9 +3,9 @@ export const premiumText = {
   title: "Pay once. Keep it.",
   defaultReason: "More room for everything that helps.",
   reasons: {
-    anchors: "You've filled your 3 free Anchors.",
-    scripts: "You've written your 3 free Scripts.",
-    orbits: "The free version runs 1 Orbit at a time.",
+    anchors: "You've filled your 3 free anchors.",
+    scripts: "You've written your 3 free scripts.",
+    orbits: "The free version runs 1 orbit at a time.",
     library: "That script is in the full library.",
     history: "The free version shows your last 30 days.",
     insights: "Mirror Insights are part of Premium.",

@@ -17,7 +17,8 @@ const FILE_REFUSALS = {
   too_large:
     "This file is larger than the free space on your phone. Free up some space and try again.",
   truncated: "This file is empty or cut off. It may not have finished downloading or copying.",
-  malformed: "This file isn't valid JSON text (UTF-8). It may be damaged, or another kind of file.",
+  malformed:
+    "This looks like a damaged file, or another kind of file. It isn't valid JSON in UTF-8.",
   oversized_record: "This file has an item larger than 64 MB, which an Evenfall export never does.",
   foreign: "This file isn't an Evenfall export.",
   invalid_version: "This file has a missing or invalid “formatVersion”.",
@@ -44,6 +45,7 @@ function formatRefusal(refusal: ImportRefusal): string {
 export const transferText = {
   sections,
   formatPercent: (progress: number): string => `${Math.floor(progress * 100)}%`,
+  noRecords: "No records",
   stillRunning: "Still working on it",
   keepOpen: "Keep Evenfall open until this finishes.",
   export: {
@@ -82,6 +84,8 @@ export const transferText = {
     running: "Importing",
     doneTitle: "Import complete",
     added: "This is what was added.",
+    notMoved:
+      "Your app lock and reminder aren't part of an export. If you bought Premium, use Restore purchase in Settings.",
     nothingAdded: "There was nothing new to add.",
     formatSkipped: (count: number): string =>
       `Skipped ${formatCount(count, "record")} already on this phone.`,

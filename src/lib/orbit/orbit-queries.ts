@@ -8,8 +8,13 @@ export function listOrbits(reader: SqlReader): Promise<RecordList<Orbit>> {
   return listRecords(reader, tables.orbits, "ORDER BY status != 'active', current_start_at");
 }
 
-export function findLongestRunningOrbit(reader: SqlReader): Promise<Orbit | null> {
-  return findRecord(reader, tables.orbits, "WHERE status = 'active' ORDER BY current_start_at");
+/** Returns the longest-running active orbit, or else one that can be restarted. */
+export function findPrimaryOrbit(reader: SqlReader): Promise<Orbit | null> {
+  return findRecord(
+    reader,
+    tables.orbits,
+    "WHERE status IN ('active', 'ended') ORDER BY status != 'active', current_start_at",
+  );
 }
 
 /** Newest first. */

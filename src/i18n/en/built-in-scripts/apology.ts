@@ -48,6 +48,6 @@ export const apologyScripts: BuiltInScriptText[] = [
     id: "sharing-something-private",
     title: "For sharing something private",
     note: "After posting or repeating what they told you in confidence.",
-    body: "I shared something you'd trusted me with. It wasn't mine to tell, and I'm sorry. I won't repeat it again. If you want to tell me how it affected you, I'll listen.",
+    body: "I shared something you'd trusted me with. It wasn't mine to tell, and I'm sorry. I won't share it again. If you want to tell me how it affected you, I'll listen.",
   },
 ];
