@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { ElapsedTime } from "@/components/orbit/elapsed-time";
@@ -27,7 +27,7 @@ function LabeledValue({ label, value }: { label: string; value: string }): React
   );
 }
 
-export function OrbitCard({ orbit }: { orbit: Orbit }): ReactNode {
+export const OrbitCard = memo(function OrbitCard({ orbit }: { orbit: Orbit }): ReactNode {
   const elapsedMs = useElapsedMs(orbit, MINUTE_MS);
   const { nextDayCount, progress } = calculateMilestoneProgress(elapsedMs);
   const { status } = orbit;
@@ -63,4 +63,4 @@ export function OrbitCard({ orbit }: { orbit: Orbit }): ReactNode {
       </View>
     </Card>
   );
-}
+});
