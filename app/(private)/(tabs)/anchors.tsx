@@ -29,15 +29,15 @@ export default function AnchorsScreen(): ReactNode {
         {(anchors) => (
           <AnchorGrid anchors={anchors.records} onEndReached={anchorsQuery.loadNextPage}>
             {header}
-            <View className="flex-row gap-3">
+            <View className="flex-row flex-wrap gap-3">
               <Button
-                className="flex-1"
+                className="min-w-[47%] grow"
                 icon="add"
                 label={anchorsText.add}
                 onPress={openCreateForm}
               />
               <Button
-                className="flex-1"
+                className="min-w-[47%] grow"
                 variant="secondary"
                 icon="shuffle"
                 label={anchorsText.random}

@@ -26,7 +26,12 @@ export const AnchorTile = memo(function AnchorTile({ anchor }: { anchor: Anchor 
     >
       {imagePath === null ? (
         <View className="grow px-4 pt-3.5">
-          <AppText variant={isCompact ? "excerpt" : "note"} color="strong" numberOfLines={5}>
+          <AppText
+            variant={isCompact ? "excerpt" : "note"}
+            color="strong"
+            numberOfLines={5}
+            maxFontSizeMultiplier={1.4}
+          >
             {text}
           </AppText>
         </View>

@@ -20,7 +20,7 @@ function OrbitTimeTile({ orbit }: { orbit: Orbit }): ReactNode {
       value={orbit.status === "active" ? formatDuration(elapsedMs) : orbitText.statuses.ended}
       graphic={
         <ProgressRing
-          size={34}
+          size={31}
           strokeWidth={3}
           progress={calculateMilestoneProgress(elapsedMs).progress}
         />
