@@ -8,7 +8,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   fullyParallel: true,
-  workers: "100%",
+  workers: 4,
   reporter: "dot",
   use: {
     actionTimeout: 20_000,

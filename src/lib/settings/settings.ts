@@ -9,7 +9,7 @@ function getStorageKey(name: keyof Settings): string {
   return `settings.${name}`;
 }
 
-/** Returns every setting, with the default for each one that was never written. */
+/** Returns every setting, with the default for each absent key. */
 export async function readSettings(storage: KeyValueStorage): Promise<Settings> {
   const entries = await Promise.all(
     SETTING_NAMES.map(async (name) => [
