@@ -4,6 +4,7 @@ import { insertRecordSet } from "@/lib/database/write-records";
 import { writeCachedEntitlement } from "@/lib/premium/entitlement";
 import { deleteAllData } from "@/lib/settings/delete-all-data";
 import { writeSetting } from "@/lib/settings/settings";
+import { listImageFileNames } from "@/lib/transfer/export-format";
 import type { Anchor } from "@/types/anchors";
 import type { Services } from "@/types/services";
 import { FAKE_PURCHASE_TOKEN, writeFakeAccount } from "@dev/fakes/billing";
@@ -16,7 +17,7 @@ import { getCyclicItem } from "@dev/sample-data/sampling";
 
 async function copySampleImages({ imageStore }: Services, anchors: Anchor[]): Promise<void> {
   const assets = await Asset.loadAsync([coastImage, hikeImage, rooftopImage]);
-  const fileNames = anchors.flatMap((anchor) => anchor.imagePath ?? []);
+  const fileNames = listImageFileNames(anchors);
   for (const [index, fileName] of fileNames.entries()) {
     const asset = getCyclicItem(assets, index);
     await imageStore.copyFile(asset.localUri ?? asset.uri, fileName);

@@ -14,7 +14,6 @@ export interface PagedRecords<Item> {
   /** The pages loaded so far, as one list. */
   data: RecordList<Item> | undefined;
   error: Error | null;
-  hasNextPage: boolean;
   loadNextPage: () => void;
   refetch: () => unknown;
 }
@@ -47,5 +46,5 @@ export function usePagedRecords<Item>(
     }
   }
 
-  return { data, error, hasNextPage, loadNextPage, refetch };
+  return { data, error, loadNextPage, refetch };
 }

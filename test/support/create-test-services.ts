@@ -7,6 +7,7 @@ import type { RecordSet } from "@/lib/database/tables";
 import { insertRecordSet } from "@/lib/database/write-records";
 import { writeCachedEntitlement } from "@/lib/premium/entitlement";
 import { writeSetting } from "@/lib/settings/settings";
+import { listImageFileNames } from "@/lib/transfer/export-format";
 import type { Services } from "@/types/services";
 import type { LocalePreferences } from "@/types/services/system";
 import { createFakeBilling, FAKE_PURCHASE_TOKEN } from "@dev/fakes/billing";
@@ -117,7 +118,7 @@ export async function createTestServices({
 
   await writeSetting(services.settingsStorage, "onboarded", isOnboarded);
   await services.database.runTransaction((transaction) => insertRecordSet(transaction, records));
-  for (const fileName of records.anchors?.flatMap((anchor) => anchor.imagePath ?? []) ?? []) {
+  for (const fileName of listImageFileNames(records.anchors ?? [])) {
     await services.imageStore.writeBase64(fileName, btoa(`bytes of ${fileName}`));
   }
   if (isPremium) {

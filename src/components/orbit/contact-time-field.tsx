@@ -9,7 +9,7 @@ import { orbitText } from "@/i18n/en/orbit";
 import { findContactTimeError, type ContactTimeError } from "@/lib/orbit/contact-time";
 
 interface ContactTimeValue {
-  /** Null until the user picks a time, and then the moment of saving applies. */
+  /** Null until the user picks a time. A null value is saved as the current time. */
   time: Date | null;
   error: ContactTimeError | null;
 }

@@ -1,4 +1,4 @@
-import { calculateStoredSize } from "@/lib/anchors/image-size";
+import { calculateStoredSize, MAX_LONG_EDGE } from "@/lib/anchors/image-size";
 import { tables } from "@/lib/database/tables";
 import { insertRecord } from "@/lib/database/write-records";
 import { StorageFullError } from "@/lib/errors/errors";
@@ -8,8 +8,8 @@ import { trimToNull } from "@/lib/text/trim-to-null";
 import type { Services } from "@/types/services";
 import type { PickedPhoto } from "@/types/services/photo-library";
 
-// Two copies, temporary and stored, of the largest output: an uncompressed 2048 × 2048 PNG.
-const IMAGE_REQUIRED_BYTES = 2 * 2048 * 2048 * 4;
+// Two copies, temporary and stored, of the largest output: an uncompressed square PNG.
+const IMAGE_REQUIRED_BYTES = 2 * MAX_LONG_EDGE * MAX_LONG_EDGE * 4;
 
 export interface NewAnchor {
   photo: PickedPhoto | null;

@@ -1,6 +1,6 @@
 import type { ImageSize } from "@/types/services/photo-library";
 
-const MAX_LONG_EDGE = 2048;
+export const MAX_LONG_EDGE = 2048;
 
 /** Scales the size down to MAX_LONG_EDGE, and never up. */
 export function calculateStoredSize({ width, height }: ImageSize): ImageSize {

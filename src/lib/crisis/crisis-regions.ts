@@ -24,7 +24,7 @@ export function listCrisisRegions(): CrisisRegion[] {
   );
 }
 
-/** Returns null for an unlisted region. No region is a default, because a wrong number does harm. */
+/** Returns null for an unlisted region. There is no fallback, because a wrong number does harm. */
 export function findCrisisRegion(regionCode: string | null): CrisisRegion | null {
   return crisisRegionData.find((region) => region.regionCode === regionCode) ?? null;
 }

@@ -14,7 +14,7 @@ import {
   type MoodBucket,
   type MoodComparison,
 } from "@/lib/insights/mood-comparisons";
-import { sumNumbers } from "@/lib/math/sum-numbers";
+import { countDays } from "@/lib/insights/statistics";
 import { MINIMUM_DATE } from "@/lib/rhythm/date-access";
 import { addCalendarDays } from "@/lib/time/calendar-date";
 import type { CalendarDate } from "@/types/fields";
@@ -47,10 +47,6 @@ export interface Insights {
   sosCountsByHour: number[];
 }
 
-function countDays(buckets: MoodBucket[]): number {
-  return sumNumbers(buckets.map((bucket) => bucket.dayCount));
-}
-
 export function summarizeMoods(
   buckets: MoodBucket[],
   lowMoodTags: TagCount[],
@@ -74,11 +70,12 @@ export async function readInsights(
   const firstDate =
     range === "allTime" ? MINIMUM_DATE : addCalendarDays(currentDate, 1 - RANGE_DAY_COUNTS[range]);
   const buckets = await listMoodBuckets(reader, firstDate);
+  const dayCount = countDays(buckets);
   const rowCount = await countRecords(reader, tables.moodEntries, "WHERE date >= ?", [firstDate]);
   return {
     totalEntryCount: await countRecords(reader, tables.moodEntries, "WHERE mood BETWEEN 1 AND 5"),
-    unreadableCount: rowCount - countDays(buckets),
-    isEarlyLook: countDays(buckets) < EARLY_LOOK_ENTRY_LIMIT,
+    unreadableCount: rowCount - dayCount,
+    isEarlyLook: dayCount < EARLY_LOOK_ENTRY_LIMIT,
     moods: summarizeMoods(buckets, await countLowMoodTags(reader, firstDate)),
     sosCountsByHour: await countSosSessionsByHour(reader, firstDate),
   };

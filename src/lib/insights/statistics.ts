@@ -18,8 +18,12 @@ export interface GroupStatistics {
   sumOfSquaredDeviations: number;
 }
 
+export function countDays(frequencies: MoodFrequency[]): number {
+  return sumNumbers(frequencies.map((frequency) => frequency.dayCount));
+}
+
 export function calculateGroupStatistics(frequencies: MoodFrequency[]): GroupStatistics {
-  const dayCount = sumNumbers(frequencies.map((frequency) => frequency.dayCount));
+  const dayCount = countDays(frequencies);
   const mean =
     sumNumbers(frequencies.map((frequency) => frequency.dayCount * frequency.mood)) / dayCount;
   const sumOfSquaredDeviations = sumNumbers(

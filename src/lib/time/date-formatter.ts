@@ -14,7 +14,6 @@ const DATE_STYLES = {
   weekdayMonthDayYear: { weekday: "short", month: "short", day: "numeric", year: "numeric" },
   weekday: { weekday: "long" }, // Tuesday
   shortWeekday: { weekday: "short" }, // Tue
-  month: { month: "long" }, // January
   shortMonth: { month: "short" }, // Jan
   monthYear: { month: "long", year: "numeric" }, // January 2027
   hour: { hour: "numeric" }, // 9 PM

@@ -73,7 +73,9 @@ export async function importContents(
   );
 
   try {
-    await extractImages(imageStore, file, newFileNames, onProgress);
+    if (newFileNames.length > 0) {
+      await extractImages(imageStore, file, newFileNames, onProgress);
+    }
     await database.runTransaction((transaction) => insertRecordSet(transaction, newRecords));
   } catch (error) {
     await Promise.allSettled(newFileNames.map(imageStore.deleteFile));
