@@ -55,5 +55,5 @@ export async function listRecentTags(
     limit: TAG_SUGGESTION_ENTRY_COUNT,
     offset: 0,
   });
-  return normalizeTags([...new Set(records.flatMap((entry) => entry.tags))]);
+  return normalizeTags(records.flatMap((entry) => entry.tags));
 }

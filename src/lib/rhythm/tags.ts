@@ -9,9 +9,14 @@ export function includesTag(tags: readonly string[], tag: string): boolean {
 
 /** Trims each tag, and drops blanks and repeats. The first spelling of a tag is kept. */
 export function normalizeTags(tags: readonly string[]): string[] {
-  return tags
-    .map((tag) => tag.trim())
-    .filter((tag, index) => tag !== "" && !includesTag(tags.slice(0, index), tag));
+  const tagsByKey = new Map<string, string>();
+  for (const tag of tags) {
+    const key = getTagKey(tag);
+    if (key !== "" && !tagsByKey.has(key)) {
+      tagsByKey.set(key, tag.trim());
+    }
+  }
+  return [...tagsByKey.values()];
 }
 
 export function toggleTag(tags: readonly string[], tag: string): string[] {

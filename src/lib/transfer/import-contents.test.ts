@@ -59,6 +59,15 @@ it("adds a record that the file repeats once", async () => {
   expect(await readTable(services, "scripts")).toEqual([script]);
 });
 
+it("stores a tag that a mood entry repeats once", async () => {
+  const entry = buildMoodEntry({ tags: ["Lonely", "Tired", "lonely ", "Lonely"] });
+  const services = await createTestServices();
+  await importFromText(services, buildExportText({ moodEntries: [entry] }));
+  expect(await readTable(services, "moodEntries")).toEqual([
+    { ...entry, tags: ["Lonely", "Tired"] },
+  ]);
+});
+
 it("does not overwrite a stored image with the same file name", async () => {
   const anchor = buildImageAnchor();
   const services = await createTestServices({ records: { anchors: [anchor] } });

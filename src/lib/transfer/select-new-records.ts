@@ -1,4 +1,5 @@
 import { tables, type RecordSet, type StoredRecord, type TableKey } from "@/lib/database/tables";
+import { normalizeTags } from "@/lib/rhythm/tags";
 import type { SqlReader } from "@/types/services/database";
 
 async function readColumnValues(
@@ -26,7 +27,10 @@ function filterNewItems<Item>(
   });
 }
 
-/** Drops each record whose id or mood date is already stored, and the attempts of a stored orbit. */
+/**
+ * Drops each record whose id or mood date is already stored, the attempts of a stored orbit, and
+ * the tags that a mood entry repeats.
+ */
 export async function selectNewRecords(
   reader: SqlReader,
   recordSet: RecordSet,
@@ -52,7 +56,7 @@ export async function selectNewRecords(
       await filterById("moodEntries"),
       storedDates,
       (entry) => entry.date,
-    ),
+    ).map((entry) => ({ ...entry, tags: normalizeTags(entry.tags) })),
     sosSessions: await filterById("sosSessions"),
     voidReleases: await filterById("voidReleases"),
   };
